@@ -1,0 +1,60 @@
+CREATE TYPE plan AS ENUM ('free', 'pro');
+
+-- A deleted user keeps an anonymised row, so that bookings and payments stay valid.
+CREATE TABLE users (
+    id                       uuid PRIMARY KEY,
+    email                    text UNIQUE,
+    phone                    text UNIQUE,
+    password_hash            text,
+    display_name             text NOT NULL,
+    dob                      date,
+    roles                    text[] NOT NULL,
+    act_kinds                text[] NOT NULL DEFAULT '{}',
+    skills                   text[] NOT NULL DEFAULT '{}',
+    bio                      text NOT NULL DEFAULT '',
+    recording_urls           text[] NOT NULL DEFAULT '{}',
+    photo_id                 uuid,
+    home_lat                 double precision NOT NULL,
+    home_lng                 double precision NOT NULL,
+    home_town                text NOT NULL,
+    country                  text NOT NULL,
+    time_zone                text NOT NULL,
+    radius_km                integer NOT NULL CHECK (radius_km BETWEEN 1 AND 200),
+    distance_unit            text NOT NULL DEFAULT 'km',
+    share_phone              boolean NOT NULL DEFAULT false,
+    disabled_push_categories text[] NOT NULL DEFAULT '{}',
+    plan                     plan NOT NULL DEFAULT 'free',
+    standby_until            timestamptz,
+    payout_account_id        text,
+    payout_last_four         text,
+    rating_sum               integer NOT NULL DEFAULT 0,
+    rating_count             integer NOT NULL DEFAULT 0,
+    created_at               timestamptz NOT NULL,
+    suspended_at             timestamptz,
+    deleted_at               timestamptz
+);
+
+CREATE TABLE sessions (
+    id           uuid PRIMARY KEY,
+    token_hash   bytea NOT NULL UNIQUE,
+    user_id      uuid NOT NULL REFERENCES users,
+    created_at   timestamptz NOT NULL,
+    last_used_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_idx ON sessions (user_id);
+CREATE INDEX sessions_last_used_idx ON sessions (last_used_at);
+
+-- One row per phone number or email address. A new code keeps the row's failure_count.
+CREATE TABLE verification_codes (
+    recipient     text PRIMARY KEY,
+    code_hash     text NOT NULL,
+    failure_count integer NOT NULL DEFAULT 0,
+    sent_at       timestamptz NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+
+CREATE TABLE signup_tokens (
+    token_hash bytea PRIMARY KEY,
+    phone      text NOT NULL,
+    expires_at timestamptz NOT NULL
+);
