@@ -44,17 +44,21 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_idx ON sessions (user_id);
 CREATE INDEX sessions_last_used_idx ON sessions (last_used_at);
 
--- One row per phone number or email address. A new code keeps the row's failure_count.
+-- One row per phone number or email address. code_hash is null until a code is generated.
+-- A new code keeps attempt_count, which applies until attempts_reset_at.
 CREATE TABLE verification_codes (
-    recipient     text PRIMARY KEY,
-    code_hash     text NOT NULL,
-    failure_count integer NOT NULL DEFAULT 0,
-    sent_at       timestamptz NOT NULL,
-    expires_at    timestamptz NOT NULL
+    recipient         text PRIMARY KEY,
+    code_hash         text,
+    attempt_count     integer NOT NULL DEFAULT 0,
+    attempts_reset_at timestamptz NOT NULL,
+    requested_at      timestamptz NOT NULL,
+    expires_at        timestamptz NOT NULL
 );
+CREATE INDEX verification_codes_expiry_idx ON verification_codes (expires_at);
 
 CREATE TABLE signup_tokens (
     token_hash bytea PRIMARY KEY,
-    phone      text NOT NULL,
+    phone      text NOT NULL UNIQUE,
     expires_at timestamptz NOT NULL
 );
+CREATE INDEX signup_tokens_expiry_idx ON signup_tokens (expires_at);

@@ -24,6 +24,7 @@ CREATE TABLE reports (
 );
 CREATE INDEX reports_reporter_idx ON reports (reporter_id);
 CREATE INDEX reports_reported_idx ON reports (reported_id);
+CREATE INDEX reports_open_idx ON reports (created_at) WHERE resolved_at IS NULL;
 
 CREATE TABLE admin_actions (
     id         bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,

@@ -1,0 +1,25 @@
+TOOL := go tool -modfile=tools/go.mod
+
+.PHONY: build generate generate-api generate-db format lint test
+
+build:
+	go build -o bin/ ./cmd/...
+
+generate: generate-api generate-db
+
+generate-api:
+	$(TOOL) oapi-codegen -config internal/api/oapi-codegen.yaml openapi.yaml
+	$(TOOL) oapi-codegen -config dev/apiclient/oapi-codegen.yaml openapi.yaml
+
+generate-db:
+	rm -f internal/db/*.sql.go
+	$(TOOL) sqlc generate
+
+format:
+	$(TOOL) golangci-lint fmt
+
+lint:
+	$(TOOL) golangci-lint run
+
+test:
+	go test -race ./...

@@ -1,0 +1,36 @@
+version: '2'
+sql:
+  - engine: postgresql
+    schema: migrations
+    queries: queries
+    gen:
+      go:
+        package: db
+        out: internal/db
+        sql_package: pgx/v5
+        emit_empty_slices: true
+        emit_pointers_for_null_types: true
+        initialisms: [id, url]
+        rename:
+          ids: IDs
+          booking_ids: BookingIDs
+          job_ids: JobIDs
+          performer_ids: PerformerIDs
+          thread_ids: ThreadIDs
+          user_ids: UserIDs
+        overrides:
+          - db_type: uuid
+            go_type: github.com/google/uuid.UUID
+          - db_type: uuid
+            nullable: true
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - db_type: timestamptz
+            go_type: time.Time
+          - db_type: timestamptz
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
+          - db_type: date
+            go_type: time.Time
+          - db_type: date
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
