@@ -1,3 +1,11 @@
+-- The great-circle distance, as geo.DistanceKm computes it. The planner inlines the body.
+CREATE FUNCTION distance_km(lat1 double precision, lng1 double precision, lat2 double precision, lng2 double precision)
+RETURNS double precision LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT 2 * 6371 * asin(sqrt(least(1,
+        sin(radians(lat2 - lat1) / 2) ^ 2 + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2
+    )))
+$$;
+
 CREATE TABLE venues (
     id            uuid PRIMARY KEY,
     owner_id      uuid NOT NULL REFERENCES users,

@@ -12,6 +12,7 @@ CREATE INDEX subscriptions_expiry_idx ON subscriptions (expires_at) WHERE active
 CREATE INDEX users_standby_idx ON users (home_lat, home_lng)
     INCLUDE (id, radius_km, standby_until, act_kinds, skills)
     WHERE standby_until IS NOT NULL;
+CREATE INDEX users_standby_expiry_idx ON users (standby_until) WHERE standby_until IS NOT NULL;
 
 CREATE TABLE favorites (
     user_id      uuid NOT NULL REFERENCES users,
@@ -35,3 +36,10 @@ CREATE TABLE job_alerts (
     PRIMARY KEY (job_id, reopen_count, performer_id)
 );
 CREATE INDEX job_alerts_performer_idx ON job_alerts (performer_id);
+
+-- A job waits here until it enters the standby window.
+CREATE TABLE scheduled_job_alerts (
+    job_id uuid PRIMARY KEY REFERENCES jobs,
+    due_at timestamptz NOT NULL
+);
+CREATE INDEX scheduled_job_alerts_due_idx ON scheduled_job_alerts (due_at);
