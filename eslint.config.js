@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', 'playwright-report', 'server', 'src/types/openapi.ts']),
+  globalIgnores(['**/.expo', '**/dist', 'playwright-report', 'server', 'src/types/api.ts']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
@@ -38,6 +38,10 @@ module.exports = defineConfig([
               allowTypeImports: true,
               message: 'Import lucide-react-native/icons/<name>: the barrel bundles every icon.',
             },
+            ...['zod', 'zod/mini', 'zod/v4', '@hookform/resolvers/zod'].map((name) => ({
+              name,
+              message: 'Import zod/v3 and standardSchemaResolver: this entry bundles every locale.',
+            })),
           ],
           patterns: [{ group: ['**/dev/**'], message: 'Production code must not import dev/.' }],
         },
