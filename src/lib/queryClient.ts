@@ -1,0 +1,40 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { queryKeys } from '@/constants/queryKeys';
+
+export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+
+// With `networkMode: 'always'`, a request made offline fails at once instead of pausing, so no
+// spinner waits for a connection. A failed query keeps its cached data.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      gcTime: CACHE_MAX_AGE_MS,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+const JOB_DEPENDENT_KEYS = [
+  queryKeys.jobs.all,
+  queryKeys.offers.all,
+  queryKeys.bookings.all,
+  queryKeys.schedule.all,
+  queryKeys.dashboard,
+  queryKeys.payments.all,
+  queryKeys.threads.all,
+  queryKeys.profiles.all,
+  queryKeys.currentUser,
+  queryKeys.plan,
+  queryKeys.deletionPreview,
+];
+
+/** Refetches everything that a transition of a job, application, offer or booking can change. */
+export async function invalidateJobQueries(): Promise<void> {
+  await Promise.all(
+    JOB_DEPENDENT_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
+}

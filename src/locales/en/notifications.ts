@@ -1,0 +1,4 @@
+export const notifications = {
+  title: 'Notifications',
+  channelName: 'Jobs, offers and messages',
+};

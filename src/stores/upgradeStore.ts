@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import type { LimitName } from '@/types/api';
+
+interface UpgradeState {
+  /** Repeats the write that a plan limit refused. The Plan screen clears it when it closes. */
+  resumeAction: (() => void) | null;
+}
+
+export const useUpgradeStore = create<UpgradeState>(() => ({ resumeAction: null }));
+
+export function openUpgradePrompt(limitName: LimitName, resumeAction: () => void): void {
+  useUpgradeStore.setState({ resumeAction });
+  router.push({ pathname: '/plan', params: { limitName } });
+}
