@@ -1,0 +1,7 @@
+import { deviceAdapters } from '@/lib/device/adapters';
+import { registerApp } from '@/lib/registerApp';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+registerApp({ ...deviceAdapters, apiUrl });

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar } from '@/components/ui';
+import { useActiveRole } from '@/hooks/useActiveRole';
+import { useUnreadCounts } from '@/hooks/useUnreadCounts';
+
+export function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const isBooker = useActiveRole() === 'booker';
+  const { messageCount } = useUnreadCounts();
+  const activeRouteName = state.routes[state.index]?.name;
+
+  const tabs = [
+    isBooker
+      ? { key: 'index', icon: House, label: t('navigation.home') }
+      : { key: 'index', icon: Search, label: t('navigation.feed') },
+    { key: 'schedule', icon: CalendarDays, label: t('navigation.schedule') },
+    {
+      key: 'messages',
+      icon: MessageCircle,
+      label: t('navigation.messages'),
+      badgeCount: messageCount,
+    },
+    { key: 'profile', icon: User, label: t('navigation.profile') },
+  ];
+
+  return (
+    <TabBar
+      items={tabs.map((tab) => ({
+        ...tab,
+        isActive: tab.key === activeRouteName,
+        onPress: () => navigation.navigate(tab.key),
+      }))}
+      centerAction={
+        isBooker
+          ? { label: t('navigation.postJob'), onPress: () => router.navigate('/jobs/new') }
+          : undefined
+      }
+    />
+  );
+}
