@@ -1,0 +1,35 @@
+process.env.TZ = 'Europe/London';
+
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  return {
+    preset,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testEnvironment: '<rootDir>/test/jest/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      // expo-router's testing library installs this mock, which the bottom sheet cannot run on.
+      '^react-native-reanimated/mock$': '<rootDir>/test/jest/reanimated.ts',
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  // The first test of a cold run compiles the whole app.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+};

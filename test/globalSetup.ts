@@ -1,0 +1,5 @@
+import { buildDevServer } from './devServer';
+
+export default function setUpTestRun() {
+  if (!process.env.E2E_API_URL) buildDevServer();
+}
