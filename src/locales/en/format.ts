@@ -1,0 +1,17 @@
+export const format = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  now: 'Now',
+  timeUntil: 'In {{duration}}',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
+  days: '{{count}} days',
+  ageMinutes: '{{count}}m',
+  ageHours: '{{count}}h',
+  ageDays: '{{count}}d',
+  km: '{{count}} km',
+  miles_one: '{{count}} mile',
+  miles_other: '{{count}} miles',
+  lessThan: '< {{distance}}',
+};
