@@ -1,11 +1,11 @@
-import { t } from 'i18next';
-
-import { acts } from '@/locales/en/acts';
-import type { ActKind, Skill, UserSummary } from '@/types/api';
-
-// The locale file is checked against the API's enums, so its keys are the complete lists.
-export const ACT_KINDS = Object.keys(acts.kinds) as ActKind[];
-export const SKILLS = Object.keys(acts.skills) as Skill[];
+import { t } from '@/lib/i18n';
+import {
+  actKindValues,
+  skillValues,
+  type ActKind,
+  type Skill,
+  type UserSummary,
+} from '@/types/api';
 
 export function getActKindLabel(actKind: ActKind): string {
   return t(`acts.kinds.${actKind}`);
@@ -21,11 +21,14 @@ export function filterSkills(skills: readonly Skill[], actKinds: readonly ActKin
 }
 
 export function getActKindOptions(): { value: ActKind; label: string }[] {
-  return ACT_KINDS.map((value) => ({ value, label: getActKindLabel(value) }));
+  return actKindValues.map((value) => ({ value, label: getActKindLabel(value) }));
 }
 
 export function getSkillOptions(actKind: ActKind): { value: Skill; label: string }[] {
-  return filterSkills(SKILLS, [actKind]).map((value) => ({ value, label: getSkillLabel(value) }));
+  return filterSkills(skillValues, [actKind]).map((value) => ({
+    value,
+    label: getSkillLabel(value),
+  }));
 }
 
 /** Lists each act's skills, or the act itself where it has none: "Drums, Percussion, Singer". */

@@ -1,5 +1,4 @@
-import { t } from 'i18next';
-
+import { t } from '@/lib/i18n';
 import type { DistanceUnit } from '@/types/api';
 
 export interface Coordinates {

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import { t } from 'i18next';
+
+import { t } from '@/lib/i18n';
 
 import type { Instant } from './dates';
 

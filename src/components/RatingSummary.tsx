@@ -1,0 +1,38 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Row, Text } from '@/components/ui';
+import type { UserSummary } from '@/types/api';
+import { joinDetails } from '@/utils/text';
+
+interface RatingSummaryProps extends Pick<UserSummary, 'ratingAvg' | 'ratingCount'> {
+  detail?: string | null;
+}
+
+export function RatingSummary({
+  ratingAvg,
+  ratingCount,
+  detail,
+}: RatingSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  if (ratingCount === 0) {
+    return <Text variant="caption">{joinDetails([t('ui.rating.unrated'), detail])}</Text>;
+  }
+
+  const average = ratingAvg.toFixed(1);
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="group"
+      accessibilityLabel={joinDetails([
+        t('ui.rating.label', { average, count: ratingCount }),
+        detail,
+      ])}
+    >
+      <Icon icon={Star} size={12} color="warning" isFilled />
+      <Text variant="caption">{joinDetails([`${average} (${ratingCount})`, detail])}</Text>
+    </Row>
+  );
+}

@@ -1,0 +1,77 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { Column } from './Column';
+import { IsInSheetContext } from './contexts';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  subtitle,
+  leading,
+  footer,
+  onClose,
+  children,
+}: SheetContentProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The sheet takes its height from the scroll content alone, so the content reserves the footer's
+  // height as padding and the footer overlaps that padding.
+  return (
+    <IsInSheetContext value>
+      <View role="dialog" accessibilityLabel={title} style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
+            <Row>
+              {leading}
+              <Column gap="none" flex>
+                <Text variant="heading" role="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+              </Column>
+              <IconButton icon={X} accessibilityLabel={t('ui.close')} onPress={onClose} />
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+        <Column
+          gap="sm"
+          onLayout={(event) => setFooterHeight(Math.round(event.nativeEvent.layout.height))}
+          style={[
+            styles.footer,
+            { marginTop: -footerHeight, paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          {footer}
+        </Column>
+      </View>
+    </IsInSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flex: 1 },
+  content: { paddingHorizontal: spacing.xl },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, backgroundColor: colors.sheet },
+});

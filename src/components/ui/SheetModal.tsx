@@ -1,0 +1,128 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+interface SheetModalProps {
+  /** Called when the user drags the sheet down, taps outside it or presses Android's Back. */
+  onDismiss: () => void;
+}
+
+const ANIMATION_CONFIG = { duration: 250 };
+
+/** Slides in when mounted, and out when unmounted. */
+export function SheetModal({
+  onDismiss,
+  children,
+}: PropsWithChildren<SheetModalProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the end of the slide-out after an unmount, when the ref is null.
+      onDismiss={() => modalRef.current && onDismiss()}
+      stackBehavior="push"
+      topInset={insets.top + spacing.md}
+      animationConfigs={ANIMATION_CONFIG}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      // Leaves horizontal drags to sliders and chip rows.
+      activeOffsetY={[-spacing.sm, spacing.sm]}
+      failOffsetX={[-spacing.sm, spacing.sm]}
+      // By default the sheet is one accessibility element, which hides its content from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      containerComponent={Container}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+function Container({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessible={false}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.md },
+  handleIndicator: {
+    width: 40,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
+});
