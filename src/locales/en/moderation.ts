@@ -1,1 +1,39 @@
-export const moderation = {};
+import type { ReportReason } from '@/types/api';
+
+export const moderation = {
+  reportUser: 'Report {{name}}',
+  reportJob: 'Report this job',
+  reportThread: 'Report this conversation',
+  reportPrivacy: "{{name}} won't be told who reported them.",
+  reasonLabel: "What's wrong?",
+  reasonRequired: 'Choose a reason.',
+  reasons: {
+    spam: 'Spam',
+    harassment: 'Harassment',
+    scam: 'Scam or fraud',
+    inappropriate: 'Inappropriate content',
+    underage: 'Under 18',
+    other: 'Something else',
+  } satisfies Record<ReportReason, string>,
+  detailsLabel: 'Details (optional)',
+  detailsPlaceholder: 'Tell us what happened',
+  sendReport: 'Send report',
+  reported: 'Report sent. Thanks for telling us.',
+  blockUser: 'Block {{name}}',
+  blockTitle: 'Block {{name}}?',
+  blockEffects: {
+    contact: "You can't message each other or see each other's jobs.",
+    offers: 'Offers and applications between you are withdrawn.',
+    bookings: 'Confirmed bookings and their fees stay as they are.',
+  },
+  blockHint: 'You can undo this in Profile, under Blocked people.',
+  block: 'Block',
+  blocked: '{{name}} is blocked.',
+  unblock: 'Unblock',
+  unblockUser: 'Unblock {{name}}',
+  unblocked: '{{name}} is unblocked.',
+  listTitle: 'Blocked people',
+  listHint: "They can't message you, see your jobs or apply for them.",
+  emptyTitle: 'No one is blocked',
+  emptyMessage: 'You can block someone from their profile, a job or a conversation.',
+};
