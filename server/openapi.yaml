@@ -3085,7 +3085,11 @@ components:
         - booking_cancelled
         - booking_completed
         - job_cancelled
+        - job_expired
         - performer_en_route
+        - dispute_opened
+        - dispute_contested
+        - dispute_refunded
 
     Message:
       type: object
