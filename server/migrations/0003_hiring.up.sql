@@ -69,6 +69,7 @@ CREATE UNIQUE INDEX payments_active_booking_key ON payments (booking_id) WHERE s
 CREATE INDEX payments_job_idx ON payments (job_id);
 CREATE INDEX payments_payer_idx ON payments (payer_id, created_at, id);
 CREATE INDEX payments_payee_idx ON payments (payee_id, created_at, id);
+CREATE INDEX payments_unsettled_idx ON payments (payee_id) WHERE status IN ('pending', 'held');
 
 CREATE TYPE booking_status AS ENUM ('confirmed', 'completed', 'cancelled');
 
@@ -87,6 +88,7 @@ CREATE TABLE bookings (
     cancelled_by           uuid REFERENCES users,
     cancelled_at           timestamptz,
     suggested_performer_id uuid REFERENCES users,
+    next_reminder_at       timestamptz,
     en_route_at            timestamptz,
     created_at             timestamptz NOT NULL,
     CONSTRAINT bookings_no_overlap EXCLUDE USING gist (performer_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
@@ -97,6 +99,8 @@ CREATE INDEX bookings_job_idx ON bookings (job_id);
 CREATE INDEX bookings_booker_idx ON bookings (booker_id, starts_at, id) INCLUDE (status);
 CREATE INDEX bookings_performer_idx ON bookings (performer_id, starts_at, id) INCLUDE (status);
 CREATE INDEX bookings_cancelled_by_idx ON bookings (cancelled_by, cancelled_at) WHERE cancelled_by IS NOT NULL;
+CREATE INDEX bookings_confirmed_end_idx ON bookings (ends_at) WHERE status = 'confirmed';
+CREATE INDEX bookings_reminder_idx ON bookings (next_reminder_at) WHERE status = 'confirmed';
 
 CREATE TYPE dispute_status AS ENUM ('open', 'contested', 'refunded', 'released');
 
@@ -121,3 +125,21 @@ CREATE TABLE ratings (
     UNIQUE (from_id, booking_id)
 );
 CREATE INDEX ratings_to_idx ON ratings (to_id);
+
+CREATE VIEW payment_details AS
+    SELECT payments.id, payments.job_id, payments.booking_id, payments.payer_id, payments.payee_id,
+        payments.amount_minor, payments.currency, payments.status, payments.settlement_type, payments.provider_ref,
+        payments.failure_reason, payments.created_at, payments.settled_at,
+        jobs.title AS job_title, jobs.venue_name, jobs.local_date AS job_date, jobs.ends_at AS job_ends_at, jobs.time_zone,
+        payers.display_name AS payer_name, payees.display_name AS payee_name,
+        coalesce(disputes.status IN ('open', 'contested'), false)::boolean AS disputed,
+        coalesce(
+            payments.status = 'held' AND payments.settlement_type = 'release'
+                AND (payees.payout_account_id IS NULL OR payments.failure_reason IS NOT NULL),
+            false
+        )::boolean AS awaiting_payout_account
+    FROM payments
+    JOIN jobs ON jobs.id = payments.job_id
+    JOIN users AS payers ON payers.id = payments.payer_id
+    LEFT JOIN users AS payees ON payees.id = payments.payee_id
+    LEFT JOIN disputes ON disputes.booking_id = payments.booking_id;
