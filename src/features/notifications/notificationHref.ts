@@ -1,0 +1,24 @@
+import type { Href } from 'expo-router';
+
+import type { PushData } from '@/types/api';
+
+export type NotificationTarget = Omit<PushData, 'userId'>;
+
+export function getNotificationHref({ refType, refId, performerId }: NotificationTarget): Href {
+  switch (refType) {
+    case 'job':
+      return `/jobs/${refId}`;
+    case 'applicants':
+      return `/jobs/${refId}/applicants${performerId ? `?performerId=${performerId}` : ''}`;
+    case 'offer':
+      return `/offers/${refId}`;
+    case 'booking':
+      return `/bookings/${refId}`;
+    case 'thread':
+      return `/threads/${refId}`;
+    case 'payment':
+      return `/payments/${refId}`;
+    case 'payout_account':
+      return '/payments/payout-account';
+  }
+}

@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+import type { LabeledAction } from '@/components/ui/Button';
+import { t } from '@/lib/i18n';
+import type { Role } from '@/types/api';
+
+/** Returns the action that an empty screen offers to a user in `role`. */
+export function getFirstStepAction(role: Role): LabeledAction {
+  return role === 'booker'
+    ? { label: t('navigation.postJob'), onPress: () => router.push('/jobs/new') }
+    : { label: t('navigation.feed'), onPress: () => router.dismissTo('/') };
+}
