@@ -1,7 +1,7 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui/toastStore';
-import { ApiError, getErrorMessage, hasErrorCode } from '@/lib/errors';
+import { ApiError, getErrorMessage, hasErrorCode, isRetryableError } from '@/lib/errors';
 import { t } from '@/lib/i18n';
 import { invalidateJobQueries } from '@/lib/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -26,11 +26,10 @@ function getSessionToken(): string | null {
 }
 
 function showErrorToast(error: Error, retry: () => void): void {
-  const isRetryable = hasErrorCode(error, 'offline', 'timeout', 'internal_error');
   showToast({
     message: getErrorMessage(error),
     tone: hasErrorCode(error, 'offline') ? 'warning' : 'danger',
-    action: isRetryable ? { label: t('ui.retry'), onPress: retry } : undefined,
+    action: isRetryableError(error) ? { label: t('ui.retry'), onPress: retry } : undefined,
   });
 }
 

@@ -28,8 +28,13 @@ export class ApiError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True when the same request may succeed if it is sent again. */
+export function isRetryableError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline', 'timeout', 'internal_error');
 }
 
 /** Returns the cause of `error` in the words that users see. */

@@ -14,3 +14,16 @@ export function openUpgradePrompt(limitName: LimitName, resumeAction: () => void
   useUpgradeStore.setState({ resumeAction });
   router.push({ pathname: '/plan', params: { limitName } });
 }
+
+export function clearResumeAction(): void {
+  useUpgradeStore.setState({ resumeAction: null });
+}
+
+/** Closes the upgrade prompt and repeats the refused write, if there is one. */
+export function resumeAfterUpgrade(): void {
+  const { resumeAction } = useUpgradeStore.getState();
+  if (!resumeAction) return;
+  clearResumeAction();
+  router.back();
+  resumeAction();
+}

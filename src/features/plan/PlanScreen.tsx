@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailScreen, Notice, QueryBoundary } from '@/components/ui';
+import { clearResumeAction, useUpgradeStore } from '@/stores/upgradeStore';
+
+import { PlanActions } from './components/PlanActions';
+import { PlanComparison } from './components/PlanComparison';
+import { PlanHeadline } from './components/PlanHeadline';
+import { PriceCard } from './components/PriceCard';
+import { useBillingService, usePlanStatus } from './hooks/usePlan';
+
+export function PlanScreen({ limitName }: { limitName?: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePlanStatus();
+  const billingService = useBillingService();
+  const isResumable = useUpgradeStore((state) => state.resumeAction !== null);
+  const reachedLimit = query.data?.limits.find((limit) => limit.name === limitName);
+
+  useEffect(() => clearResumeAction, []);
+
+  function getFreePlanMessage(): string {
+    if (!reachedLimit) return t('plan.freeMessage');
+    const { name, freeLimit } = reachedLimit;
+    const nextStep = billingService && isResumable ? 'resume' : 'alternative';
+    return `${t(`plan.limits.${name}.reached`, { count: freeLimit })} ${t(`plan.limits.${name}.${nextStep}`)}`;
+  }
+
+  return (
+    <DetailScreen
+      title={t('plan.title')}
+      navigationIcon={limitName ? 'close' : 'back'}
+      tint="accent"
+      footer={
+        query.data &&
+        billingService && (
+          <PlanActions
+            billingService={billingService}
+            plan={query.data.plan}
+            upgradeLabel={t(
+              reachedLimit && isResumable
+                ? `plan.limits.${reachedLimit.name}.upgrade`
+                : 'plan.upgrade',
+            )}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={query}>
+        {(status) => (
+          <>
+            <PlanHeadline plan={status.plan} freePlanMessage={getFreePlanMessage()} />
+            <PlanComparison limits={status.limits} />
+            {billingService || status.plan === 'pro' ? (
+              <PriceCard status={status} />
+            ) : (
+              <Notice variant="filled">{t('plan.unavailable')}</Notice>
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </DetailScreen>
+  );
+}
