@@ -1,0 +1,94 @@
+package notifications
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"understudy/server/internal/api"
+	"understudy/server/internal/db"
+	"understudy/server/internal/postgres"
+	"understudy/server/internal/realtime"
+)
+
+// Input describes a notification without its recipient.
+type Input struct {
+	Type api.NotificationType
+	// RefType and RefID identify the screen that the notification opens.
+	RefType api.NotificationRefType
+	RefID   uuid.UUID
+	JobID   uuid.UUID
+	// ActorID is the other party, whom the text names.
+	ActorID *uuid.UUID
+	// PerformerID is a suggested replacement or the next recipient in an offer queue.
+	PerformerID *uuid.UUID
+	Parameters  Parameters
+}
+
+// Parameters are the values that a text needs and that cannot be joined on read. They outlive the
+// deletion of the actor's account, so they must hold no personal data.
+type Parameters struct {
+	Amount     *api.Money        `json:"amount,omitempty"`
+	DeadlineAt *time.Time        `json:"deadlineAt,omitempty"`
+	Settlement db.SettlementType `json:"settlement,omitempty"`
+	Stars      int32             `json:"stars,omitempty"`
+	JobChange  *JobChange        `json:"jobChange,omitempty"`
+}
+
+// Create adds input to the feed of each user in userIDs, publishes notification.new and enqueues
+// the push. The statement count does not depend on len(userIDs). Deleted users are skipped.
+func Create(ctx context.Context, tx *postgres.Tx, input Input, userIDs ...uuid.UUID) error {
+	if len(userIDs) == 0 {
+		return nil
+	}
+	parameters, err := json.Marshal(input.Parameters)
+	if err != nil {
+		return fmt.Errorf("encode parameters of %s notification: %w", input.Type, err)
+	}
+	rows, err := tx.CreateNotifications(ctx, db.CreateNotificationsParams{
+		UserIDs:     userIDs,
+		Type:        string(input.Type),
+		RefType:     string(input.RefType),
+		RefID:       input.RefID,
+		JobID:       input.JobID,
+		ActorID:     input.ActorID,
+		PerformerID: input.PerformerID,
+		Parameters:  parameters,
+		Now:         tx.Now,
+	})
+	if err != nil {
+		return fmt.Errorf("create %s notifications: %w", input.Type, err)
+	}
+
+	var task pushTask
+	events := make([]realtime.Event, len(rows))
+	for index, row := range rows {
+		events[index] = realtime.Event{Type: realtime.EventNotificationNew, UserID: row.UserID, RefID: row.ID}
+		if row.HasPushToken {
+			task.NotificationIDs = append(task.NotificationIDs, row.ID)
+		}
+	}
+	if err := realtime.Publish(ctx, tx, events...); err != nil {
+		return err
+	}
+	if len(task.NotificationIDs) == 0 {
+		return nil
+	}
+	return tx.EnqueueTask(ctx, task)
+}
+
+// MarkThreadRead marks the notification of userID for the messages of threadID as read.
+func MarkThreadRead(ctx context.Context, tx *postgres.Tx, userID, threadID uuid.UUID) error {
+	return tx.MarkThreadNotificationRead(ctx, db.MarkThreadNotificationReadParams{UserID: userID, ThreadID: threadID})
+}
+
+// EraseUserData deletes the feed of userID, and other users' notifications of userID's messages.
+func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if err := tx.DeleteUserNotifications(ctx, userID); err != nil {
+		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
+	}
+	return tx.DeletePeerMessageNotifications(ctx, userID)
+}
