@@ -1,15 +1,19 @@
+-- name: GetBooking :one
+SELECT * FROM bookings WHERE id = @id;
+
 -- name: GetUserBooking :one
 SELECT * FROM bookings WHERE id = @id AND @user_id::uuid IN (booker_id, performer_id);
 
 -- name: GetJobBooking :one
 SELECT * FROM bookings WHERE job_id = @job_id AND status <> 'cancelled';
 
--- name: CreateBooking :exec
+-- name: CreateBooking :one
 INSERT INTO bookings (
     id, job_id, booker_id, performer_id, payment_id, fee_minor, currency, starts_at, ends_at, next_reminder_at, created_at
 ) VALUES (
     @id, @job_id, @booker_id, @performer_id, @payment_id, @fee_minor, @currency, @starts_at, @ends_at, @next_reminder_at, @created_at
-);
+)
+RETURNING *;
 
 -- name: SetBookingCompleted :exec
 UPDATE bookings SET status = 'completed' WHERE id = @id;
