@@ -42,7 +42,7 @@ export function useApiMutation<Data, Variables = void>({
   onSuccess,
   onError,
 }: ApiMutationOptions<Data, Variables>): ApiMutation<Data, Variables> {
-  const mutation: ApiMutation<Data, Variables> = useMutation({
+  const mutation = useMutation({
     mutationFn: (variables: Variables) => {
       if (!onlineManager.isOnline()) {
         throw new ApiError({ code: 'offline', message: 'Write refused while offline' });

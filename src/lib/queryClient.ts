@@ -18,6 +18,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+// A query with `meta.isTransient` is never written to the device.
+for (const queryKey of [queryKeys.towns.all, queryKeys.deletionPreview, queryKeys.device.all]) {
+  queryClient.setQueryDefaults(queryKey, { meta: { isTransient: true } });
+}
+
 const JOB_DEPENDENT_KEYS = [
   queryKeys.jobs.all,
   queryKeys.offers.all,

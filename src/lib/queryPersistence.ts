@@ -1,27 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, type Query } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
-import { queryKeys } from '@/constants/queryKeys';
-
 import { hasErrorCode } from './errors';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 /** Android cannot read an AsyncStorage value above 2 MB, and a character may take several bytes. */
 const MAX_CACHE_LENGTH = 1_000_000;
-const TRANSIENT_KEYS = [queryKeys.towns.all, queryKeys.deletionPreview, queryKeys.device.all];
 
 // The default drops a query whose last refetch failed, which is every open query while offline.
 function shouldDehydrateQuery(query: Query): boolean {
   return (
     query.state.data !== undefined &&
     !hasErrorCode(query.state.error, 'not_found') &&
-    !TRANSIENT_KEYS.some((queryKey) => matchQuery({ queryKey }, query))
+    !query.meta?.isTransient
   );
 }
 

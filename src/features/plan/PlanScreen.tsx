@@ -8,11 +8,11 @@ import { PlanActions } from './components/PlanActions';
 import { PlanComparison } from './components/PlanComparison';
 import { PlanHeadline } from './components/PlanHeadline';
 import { PriceCard } from './components/PriceCard';
-import { useBillingService, usePlanStatus } from './hooks/usePlan';
+import { useBillingService, usePlan } from './hooks/usePlan';
 
 export function PlanScreen({ limitName }: { limitName?: string }): ReactElement {
   const { t } = useTranslation();
-  const query = usePlanStatus();
+  const query = usePlan();
   const billingService = useBillingService();
   const isResumable = useUpgradeStore((state) => state.resumeAction !== null);
   const reachedLimit = query.data?.limits.find((limit) => limit.name === limitName);

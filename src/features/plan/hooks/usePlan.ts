@@ -7,7 +7,7 @@ import { useDependencies } from '@/lib/dependencies';
 import { getPlan } from '@/services/plan';
 import type { PlanStatus } from '@/types/api';
 
-export function usePlanStatus(): UseQueryResult<PlanStatus> {
+export function usePlan(): UseQueryResult<PlanStatus> {
   return useQuery({ queryKey: queryKeys.plan, queryFn: getPlan });
 }
 
