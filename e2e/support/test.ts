@@ -66,7 +66,7 @@ async function saveScreenshots(contexts: BrowserContext[]) {
 
 /** Opens the date or time field named `label` and picks `value` (YYYY-MM-DD or HH:MM). */
 export async function pickDateTime(page: Page, label: string, value: string) {
-  await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${label}($|,)`) }).click();
   await page.getByTestId('date-time-input').fill(value);
   await page.getByRole('button', { name: 'Done', exact: true }).click();
 }

@@ -7,6 +7,8 @@ import { DateTimePicker } from '@/lib/device/DateTimePicker';
 import type { CalendarEvent, DeviceAdapters, PushPermission } from '@/lib/device/types';
 import type { PushData } from '@/types/api';
 
+import { pressButton } from './actions';
+
 /** Returns an in-memory phone. A test sets its fields before a render and reads them after. */
 export function createTestDevice() {
   let tapListener: ((data: PushData) => void) | null = null;
@@ -60,10 +62,17 @@ export function createTestDevice() {
   return Object.assign(device, { adapters });
 }
 
+export function getNativePicker() {
+  return screen.UNSAFE_root.find((node) => node.type === 'NativeDateTimePicker');
+}
+
+export function confirmPickerValue(value: Date) {
+  act(() => getNativePicker().props.onValueChange({}, value));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+}
+
 /** Opens the date or time field named `label` and picks `value` in the platform's picker. */
 export async function pickDateTime(label: string, value: Date) {
-  fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${label}`) }));
-  const picker = screen.UNSAFE_root.find((node) => node.type === 'NativeDateTimePicker');
-  act(() => picker.props.onValueChange({}, value));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton(new RegExp(`^${label}($|,)`));
+  confirmPickerValue(value);
 }

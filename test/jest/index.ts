@@ -1,3 +1,4 @@
+export { fillField, pressButton } from './actions';
 export { createTestDevice, pickDateTime } from './device';
-export { setNetworkCondition } from './network';
+export { reconnect, setNetworkCondition } from './network';
 export { renderApp } from './renderApp';

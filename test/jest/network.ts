@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, waitFor } from '@testing-library/react-native';
 
 /** With `responses_lost`, the server receives each request and the app receives nothing. */
 type NetworkCondition = 'online' | 'offline' | 'server_unreachable' | 'responses_lost';
@@ -42,9 +43,17 @@ function closeConnections() {
 
 export function setNetworkCondition(nextCondition: NetworkCondition) {
   if (nextCondition === condition) return;
+  const isConnectionChanged = condition === 'offline' || nextCondition === 'offline';
   condition = nextCondition;
   if (condition !== 'responses_lost') closeConnections();
+  if (!isConnectionChanged) return;
 
   const notifyApp = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
   act(() => notifyApp?.({ isConnected: condition !== 'offline' } as NetInfoState));
+}
+
+/** Restores the network and waits until the app has noticed. */
+export async function reconnect() {
+  setNetworkCondition('online');
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
 }

@@ -1,0 +1,10 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits until the button named `name` is enabled, and presses it. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
