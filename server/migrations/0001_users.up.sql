@@ -3,8 +3,8 @@ CREATE TYPE plan AS ENUM ('free', 'pro');
 -- A deleted user keeps an anonymised row, so that bookings and payments stay valid.
 CREATE TABLE users (
     id                       uuid PRIMARY KEY,
-    email                    text UNIQUE,
-    phone                    text UNIQUE,
+    email                    text,
+    phone                    text,
     password_hash            text,
     display_name             text NOT NULL,
     dob                      date,
@@ -33,6 +33,10 @@ CREATE TABLE users (
     suspended_at             timestamptz,
     deleted_at               timestamptz
 );
+-- These indexes are partial so that PostgreSQL does not treat their columns as keys. Updating a key
+-- takes FOR UPDATE, which blocks foreign key checks and can deadlock with a job's transaction.
+CREATE UNIQUE INDEX users_email_key ON users (email) WHERE email IS NOT NULL;
+CREATE UNIQUE INDEX users_phone_key ON users (phone) WHERE phone IS NOT NULL;
 
 CREATE TABLE sessions (
     id           uuid PRIMARY KEY,

@@ -11,17 +11,20 @@ UPDATE sessions SET last_used_at = @now WHERE id = @id;
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE id = @id;
 
--- name: DeleteUserSessions :many
-DELETE FROM sessions WHERE user_id = @user_id AND id <> @excluded_id RETURNING id;
+-- name: DeleteUserSessions :exec
+DELETE FROM sessions WHERE user_id = @user_id AND id <> @excluded_id;
 
--- name: DeleteIdleSessions :many
-DELETE FROM sessions WHERE last_used_at <= @idle_cutoff RETURNING id, user_id;
+-- name: DeleteIdleSessions :exec
+DELETE FROM sessions WHERE last_used_at <= @idle_cutoff;
 
 -- name: GetUserByEmail :one
 SELECT * FROM users WHERE email = @email::text;
 
--- name: GetUserByPhone :one
-SELECT * FROM users WHERE phone = @phone::text;
+-- name: LockUserByEmail :one
+SELECT * FROM users WHERE email = @email::text FOR NO KEY UPDATE;
+
+-- name: LockUserByPhone :one
+SELECT * FROM users WHERE phone = @phone::text FOR NO KEY UPDATE;
 
 -- name: SetPasswordHash :exec
 UPDATE users SET password_hash = @password_hash::text WHERE id = @id;

@@ -1,11 +1,12 @@
--- name: CreateUser :exec
+-- name: CreateUser :one
 INSERT INTO users (
     id, email, phone, password_hash, display_name, dob, roles, act_kinds, skills,
-    home_lat, home_lng, home_town, country, time_zone, radius_km, distance_unit, created_at
+    home_lat, home_lng, home_town, country, time_zone, radius_km, created_at
 ) VALUES (
     @id, @email, @phone, @password_hash, @display_name, @dob, @roles, @act_kinds, @skills,
-    @home_lat, @home_lng, @home_town, @country, @time_zone, @radius_km, @distance_unit, @created_at
-);
+    @home_lat, @home_lng, @home_town, @country, @time_zone, @radius_km, @created_at
+)
+RETURNING *;
 
 -- name: GetUser :one
 SELECT * FROM users WHERE id = @id;
@@ -18,12 +19,14 @@ SELECT * FROM users WHERE id = @id FOR NO KEY UPDATE;
 SELECT * FROM users WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 
 -- name: UpdateProfile :exec
+-- Standby ends with the performer role.
 UPDATE users
 SET display_name = @display_name, bio = @bio, recording_urls = @recording_urls, photo_id = @photo_id,
     roles = @roles, act_kinds = @act_kinds, skills = @skills,
     home_lat = @home_lat, home_lng = @home_lng, home_town = @home_town, country = @country, time_zone = @time_zone,
     radius_km = @radius_km, distance_unit = @distance_unit, share_phone = @share_phone,
-    disabled_push_categories = @disabled_push_categories
+    disabled_push_categories = @disabled_push_categories,
+    standby_until = CASE WHEN 'performer' = ANY(@roles::text[]) THEN standby_until END
 WHERE id = @id;
 
 -- name: ClearProfilePhoto :exec

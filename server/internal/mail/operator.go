@@ -2,6 +2,7 @@ package mail
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/riverqueue/river"
 )
@@ -16,9 +17,20 @@ type OperatorTask struct {
 // Kind implements river.JobArgs.
 func (OperatorTask) Kind() string { return "mail_operator" }
 
-// RegisterWorkers adds the worker that delivers each OperatorTask to operatorEmail.
-func RegisterWorkers(workers *river.Workers, sender Sender, operatorEmail string) {
-	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, task *river.Job[OperatorTask]) error {
-		return sender.Send(ctx, Message{To: operatorEmail, Subject: task.Args.Subject, Body: task.Args.Body})
-	}))
+// OperatorWorker mails each OperatorTask to Address. With a nil Sender it logs the task instead.
+type OperatorWorker struct {
+	river.WorkerDefaults[OperatorTask]
+
+	Sender  Sender
+	Address string
+	Logger  *slog.Logger
+}
+
+// Work implements river.Worker.
+func (w *OperatorWorker) Work(ctx context.Context, task *river.Job[OperatorTask]) error {
+	if w.Sender == nil {
+		w.Logger.WarnContext(ctx, "operator mail not sent because SMTP_HOST is unset", "subject", task.Args.Subject)
+		return nil
+	}
+	return w.Sender.Send(ctx, Message{To: w.Address, Subject: task.Args.Subject, Body: task.Args.Body})
 }

@@ -1,0 +1,46 @@
+// Package auth verifies passwords and six-digit codes, and manages sessions.
+package auth
+
+import (
+	"context"
+	"errors"
+
+	"github.com/riverqueue/river"
+
+	"understudy/server/internal/mail"
+	"understudy/server/internal/postgres"
+	"understudy/server/internal/ratelimit"
+)
+
+// CodeSender delivers a verification code by SMS to phone, which is in E.164 format.
+type CodeSender interface {
+	SendCode(ctx context.Context, phone, code string) error
+}
+
+// Service implements sign-in and changes of credentials.
+type Service struct {
+	database        *postgres.Database
+	codeSender      CodeSender
+	mailSender      mail.Sender
+	passwordLimiter *ratelimit.Limiter
+}
+
+// NewService returns the service. A nil sender makes the operations that need it unavailable.
+func NewService(database *postgres.Database, codeSender CodeSender, mailSender mail.Sender, passwordLimiter *ratelimit.Limiter) *Service {
+	return &Service{database: database, codeSender: codeSender, mailSender: mailSender, passwordLimiter: passwordLimiter}
+}
+
+// RegisterWorkers adds the worker that mails password reset codes.
+func (s *Service) RegisterWorkers(workers *river.Workers) {
+	river.AddWorker(workers, river.WorkFunc(s.sendPasswordResetCode))
+}
+
+// RunSweep deletes expired codes, sign-up tokens and sessions.
+func (s *Service) RunSweep(ctx context.Context) error {
+	now := s.database.Now()
+	return errors.Join(
+		s.database.DeleteExpiredVerificationCodes(ctx, now),
+		s.database.DeleteExpiredSignupTokens(ctx, now),
+		s.database.DeleteIdleSessions(ctx, now.Add(-sessionIdleTimeout)),
+	)
+}

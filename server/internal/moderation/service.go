@@ -1,0 +1,14 @@
+// Package moderation stores blocks and reports.
+package moderation
+
+import "understudy/server/internal/postgres"
+
+// Service implements the report operations.
+type Service struct {
+	database *postgres.Database
+}
+
+// NewService returns the service.
+func NewService(database *postgres.Database) *Service {
+	return &Service{database: database}
+}

@@ -1,0 +1,15 @@
+package venues
+
+import (
+	"understudy/server/internal/postgres"
+)
+
+// Service implements the venues operations.
+type Service struct {
+	database *postgres.Database
+}
+
+// NewService returns the service.
+func NewService(database *postgres.Database) *Service {
+	return &Service{database: database}
+}
