@@ -1,0 +1,54 @@
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { queryKeys } from '@/constants/queryKeys';
+
+import { ApiError } from '../errors';
+import { queryClient } from '../queryClient';
+import { persistOptions } from '../queryPersistence';
+
+const jobKey = queryKeys.jobs.detail('job-id');
+
+async function listPersistedKeys() {
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+  const client = await persistOptions.persister.restoreClient();
+  return client?.clientState.queries.map((query) => query.queryKey);
+}
+
+function failRefetch(queryKey, code) {
+  return queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => Promise.reject(new ApiError({ code, message: '' })),
+  });
+}
+
+afterEach(() => queryClient.clear());
+
+test('keeps data whose refetch failed offline', async () => {
+  queryClient.setQueryData(jobKey, {});
+
+  await failRefetch(jobKey, 'offline');
+
+  expect(await listPersistedKeys()).toEqual([jobKey]);
+});
+
+test('drops data that the server no longer shares', async () => {
+  queryClient.setQueryData(jobKey, {});
+
+  await failRefetch(jobKey, 'not_found');
+
+  expect(await listPersistedKeys()).toEqual([]);
+});
+
+test("never stores the device's position", async () => {
+  queryClient.setQueryData(queryKeys.towns.nearest(53.8, -1.55), {});
+
+  expect(await listPersistedKeys()).toEqual([]);
+});
+
+test('drops the oldest queries of a cache that Android could not read', async () => {
+  const largeData = 'x'.repeat(600_000);
+  queryClient.setQueryData(['older'], largeData, { updatedAt: 1 });
+  queryClient.setQueryData(['newer'], largeData, { updatedAt: 2 });
+
+  expect(await listPersistedKeys()).toEqual([['newer']]);
+});
