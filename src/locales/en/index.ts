@@ -17,6 +17,7 @@ import { offers } from './offers';
 import { payments } from './payments';
 import { photos } from './photos';
 import { plan } from './plan';
+import { posting } from './posting';
 import { profile } from './profile';
 import { schedule } from './schedule';
 import { settings } from './settings';
@@ -44,6 +45,7 @@ export const en = {
   payments,
   photos,
   plan,
+  posting,
   profile,
   schedule,
   settings,
