@@ -55,15 +55,15 @@ CREATE VIEW job_candidate_sources AS
     FROM bookings
     WHERE bookings.suggested_performer_id IS NOT NULL;
 
--- The rows of job_candidate_sources whose performer is available, has no active application, was
--- not declined by the booker, and has not cancelled a booking of the job.
+-- The rows of job_candidate_sources whose performer works on the job's date, has no active
+-- application, was not declined by the booker, and has not cancelled a booking of the job.
 CREATE VIEW job_candidates AS
     SELECT sources.job_id, sources.starts_at, sources.performer_id, sources.source, sources.valid_from, sources.valid_until,
-        job_performers.has_matching_act, job_performers.is_in_range, job_performers.rating_sum
+        job_performers.has_matching_act, job_performers.is_in_range, job_performers.has_overlapping_booking,
+        job_performers.rating_sum
     FROM job_candidate_sources AS sources
     JOIN job_performers ON job_performers.job_id = sources.job_id AND job_performers.performer_id = sources.performer_id
-    WHERE 'performer' = ANY(job_performers.roles)
-        AND NOT job_performers.has_overlapping_booking AND NOT job_performers.has_unavailable_date
+    WHERE 'performer' = ANY(job_performers.roles) AND NOT job_performers.has_unavailable_date
         AND NOT EXISTS (
             SELECT FROM applications
             WHERE applications.job_id = sources.job_id AND applications.performer_id = sources.performer_id
@@ -81,6 +81,7 @@ CREATE VIEW job_alert_recipients AS
     JOIN jobs ON jobs.id = candidates.job_id
     WHERE jobs.status IN ('open', 'offered')
         AND candidates.source <> 'suggestion' AND candidates.has_matching_act AND candidates.is_in_range
+        AND NOT candidates.has_overlapping_booking
         AND NOT EXISTS (
             SELECT FROM applications
             WHERE applications.job_id = candidates.job_id AND applications.performer_id = candidates.performer_id

@@ -4,7 +4,8 @@ SELECT * FROM jobs WHERE id = @id;
 -- name: LockJob :one
 SELECT * FROM jobs WHERE id = @id FOR NO KEY UPDATE;
 
--- name: CreateJob :exec
+-- name: UpsertJob :execrows
+-- Affects no row when id belongs to another booker's job.
 INSERT INTO jobs (
     id, booker_id, venue_id, venue_name, address, access_notes, lat, lng, town, time_zone, title, act_kind, skill,
     local_date, start_time, end_time, ends_next_day, arrival_time, starts_at, ends_at, application_deadline,
@@ -13,17 +14,15 @@ INSERT INTO jobs (
     @id, @booker_id, @venue_id, @venue_name, @address, @access_notes, @lat, @lng, @town, @time_zone, @title, @act_kind, @skill,
     @local_date, @start_time, @end_time, @ends_next_day, @arrival_time, @starts_at, @ends_at, @application_deadline,
     @fee_minor, @currency, @payment_terms, @bring, @notes, @dress_code, @created_at
-);
-
--- name: UpdateJob :exec
-UPDATE jobs
+)
+ON CONFLICT (id) DO UPDATE
 SET venue_id = @venue_id, venue_name = @venue_name, address = @address, access_notes = @access_notes,
     lat = @lat, lng = @lng, town = @town, time_zone = @time_zone, title = @title, act_kind = @act_kind, skill = @skill,
     local_date = @local_date, start_time = @start_time, end_time = @end_time, ends_next_day = @ends_next_day,
     arrival_time = @arrival_time, starts_at = @starts_at, ends_at = @ends_at, application_deadline = @application_deadline,
     fee_minor = @fee_minor, currency = @currency, payment_terms = @payment_terms, bring = @bring, notes = @notes,
-    dress_code = @dress_code, version = version + 1
-WHERE id = @id;
+    dress_code = @dress_code, version = jobs.version + 1
+WHERE jobs.booker_id = @booker_id;
 
 -- name: EraseBookerJobText :exec
 UPDATE jobs

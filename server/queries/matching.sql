@@ -22,7 +22,7 @@ SELECT job_id, performer_id, rating_sum,
     bool_or(source = 'favorite') AS is_favorite,
     bool_or(source = 'standby') AS on_standby
 FROM job_candidates
-WHERE job_id = ANY(@job_ids::uuid[]) AND valid_from <= @now AND valid_until > @now
+WHERE job_id = ANY(@job_ids::uuid[]) AND valid_from <= @now AND valid_until > @now AND NOT has_overlapping_booking
 GROUP BY job_id, performer_id, rating_sum
 HAVING bool_or(has_matching_act OR source = 'suggestion');
 

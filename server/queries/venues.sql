@@ -24,3 +24,7 @@ DELETE FROM venues WHERE id = @id AND owner_id = @owner_id;
 
 -- name: DeleteUserVenues :exec
 DELETE FROM venues WHERE owner_id = @owner_id;
+
+-- name: LockVenueReference :one
+-- Delays the venue's deletion until the job that refers to it has committed.
+SELECT * FROM venues WHERE id = @id AND owner_id = @owner_id FOR KEY SHARE;

@@ -41,6 +41,16 @@ func IsOpen(job db.Job, now time.Time) bool {
 	return job.Status == db.JobStatusOpen && IsListed(job, now)
 }
 
+// AcceptsApplications reports whether job is listed and its application deadline is still ahead.
+func AcceptsApplications(job db.Job, now time.Time) bool {
+	return IsListed(job, now) && now.Before(job.ApplicationDeadline)
+}
+
+// IsCancellable reports whether the booker may still cancel job.
+func IsCancellable(job db.Job, now time.Time) bool {
+	return IsListed(job, now) || (job.Status == db.JobStatusBooked && now.Before(job.StartsAt))
+}
+
 // IsActiveApplication reports whether application still awaits a decision.
 func IsActiveApplication(application db.Application) bool {
 	return application.Status == db.ApplicationStatusApplied || application.Status == db.ApplicationStatusOffered
@@ -58,7 +68,7 @@ func CheckCanApply(job db.Job, application *db.Application, performerID uuid.UUI
 		return errAlreadyApplied
 	case application != nil && convert.ValueOrZero(application.DeclineReason) == db.DeclineReasonBookerDeclined:
 		return errApplicationDeclined
-	case !now.Before(job.ApplicationDeadline):
+	case !AcceptsApplications(job, now):
 		return errApplicationsClosed
 	default:
 		return nil

@@ -1,36 +1,47 @@
+// Package plans enforces the free plan's limits and derives each user's plan from store receipts.
 package plans
 
 import (
 	"context"
-	"time"
+	"fmt"
+
+	"github.com/google/uuid"
+
 	"understudy/server/internal/api"
-	"understudy/server/internal/apperror"
 	"understudy/server/internal/postgres"
 )
 
-// Service implements the plans operations.
+// Service reads and changes plans.
 type Service struct {
 	database *postgres.Database
+	verifier ReceiptVerifier
 }
 
-// NewService returns the service.
-func NewService(database *postgres.Database, _ ReceiptVerifier) *Service {
-	return &Service{database: database}
+// NewService returns a Service. verifier is nil when no billing provider is configured.
+func NewService(database *postgres.Database, verifier ReceiptVerifier) *Service {
+	return &Service{database: database, verifier: verifier}
 }
 
-// ErrReceiptInvalid is returned for a receipt that the store does not know.
-var ErrReceiptInvalid = apperror.New(api.ErrorCodeReceiptInvalid, "receipt is not valid")
-
-// Subscription is what the store reports about a receipt.
-type Subscription struct {
-	ID        string
-	ExpiresAt time.Time
+// GetPlan returns the user's plan and their usage of each free limit.
+func (s *Service) GetPlan(ctx context.Context, userID uuid.UUID) (api.PlanStatus, error) {
+	limits, err := listLimits(ctx, s.database.Queries, s.database.Now(), userID)
+	if err != nil {
+		return api.PlanStatus{}, err
+	}
+	subscription, err := s.database.GetLatestActiveSubscription(ctx, userID)
+	if postgres.IsNoRows(err) {
+		return api.PlanStatus{Plan: api.PlanFree, Limits: limits}, nil
+	}
+	if err != nil {
+		return api.PlanStatus{}, fmt.Errorf("get subscription of user %s: %w", userID, err)
+	}
+	return api.PlanStatus{Plan: api.PlanPro, ExpiresAt: &subscription.ExpiresAt, Limits: limits}, nil
 }
 
-// ReceiptVerifier checks a receipt with the store.
-type ReceiptVerifier interface {
-	VerifyReceipt(ctx context.Context, receipt string) (Subscription, error)
+// EraseUserData deletes the user's subscriptions, which lets a new account restore their receipts.
+func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if err := tx.DeleteUserSubscriptions(ctx, userID); err != nil {
+		return fmt.Errorf("delete subscriptions: %w", err)
+	}
+	return tx.DowngradeUserWithoutSubscription(ctx, userID)
 }
-
-// RunSweep applies the deadlines that have passed.
-func (s *Service) RunSweep(context.Context) error { return nil }

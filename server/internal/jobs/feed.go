@@ -1,0 +1,108 @@
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"math"
+	"slices"
+	"time"
+
+	"github.com/bojanz/currency"
+	"github.com/google/uuid"
+
+	"understudy/server/internal/api"
+	"understudy/server/internal/apperror"
+	"understudy/server/internal/convert"
+	"understudy/server/internal/db"
+	"understudy/server/internal/geo"
+	"understudy/server/internal/jobmodel"
+	"understudy/server/internal/postgres"
+)
+
+// earliestZone is UTC−12, where the date is the earliest on Earth.
+const earliestZone = "Etc/GMT+12"
+
+// feedKey is the feed's sort key. The zero value precedes every job.
+type feedKey struct {
+	Date       time.Time `json:"date"`
+	DistanceKm float64   `json:"distanceKm"`
+	StartsAt   time.Time `json:"startsAt"`
+	ID         uuid.UUID `json:"id"`
+}
+
+// SearchJobs returns the jobs that take applications, by venue-local date, then distance, then start.
+// It omits the viewer's own jobs and those of blocked users.
+func (s *Service) SearchJobs(ctx context.Context, viewerID uuid.UUID, params api.SearchJobsParams) (api.JobSummaryPage, error) {
+	if err := validateFilters(params); err != nil {
+		return api.JobSummaryPage{}, err
+	}
+	page, err := postgres.ParsePage(params.Cursor, params.Limit, feedKey{})
+	if err != nil {
+		return api.JobSummaryPage{}, err
+	}
+	viewer, err := s.database.GetUser(ctx, viewerID)
+	if err != nil {
+		return api.JobSummaryPage{}, fmt.Errorf("get user %s: %w", viewerID, err)
+	}
+	rows, err := s.database.SearchJobs(ctx, buildFeedQuery(viewer, params, page, s.database.Now()))
+	if err != nil {
+		return api.JobSummaryPage{}, fmt.Errorf("search jobs: %w", err)
+	}
+
+	rows, nextCursor := postgres.TrimPage(page, rows, func(row db.SearchJobsRow) feedKey {
+		return feedKey{Date: row.Job.LocalDate, DistanceKm: row.DistanceKm, StartsAt: row.Job.StartsAt, ID: row.Job.ID}
+	})
+	items := convert.Slice(rows, func(row db.SearchJobsRow) api.JobSummary {
+		summary := jobmodel.ToSummary(row.Job)
+		summary.DistanceKm = new(roundDistance(row.DistanceKm))
+		summary.ApplicationStatus = convert.StringPointer[api.ApplicationStatus](row.ApplicationStatus)
+		return summary
+	})
+	return api.JobSummaryPage{Items: items, NextCursor: nextCursor}, nil
+}
+
+func validateFilters(params api.SearchJobsParams) error {
+	var fieldErrors apperror.FieldErrors
+	if params.Lat != nil && params.Lng == nil {
+		fieldErrors.Add("lng", api.FieldErrorCodeRequired, "is required with lat")
+	}
+	if params.Lat == nil && params.Lng != nil {
+		fieldErrors.Add("lat", api.FieldErrorCodeRequired, "is required with lng")
+	}
+	if params.DateFrom != nil && params.DateTo != nil && params.DateTo.Before(params.DateFrom.Time) {
+		fieldErrors.Add("dateTo", api.FieldErrorCodeTooSmall, "must not be before dateFrom")
+	}
+	if code := normalizeCurrency(params.Currency, ""); code != "" && !currency.IsValid(code) {
+		fieldErrors.Add("currency", api.FieldErrorCodeInvalid, invalidCurrencyCause)
+	}
+	return fieldErrors.Err()
+}
+
+func buildFeedQuery(viewer db.User, params api.SearchJobsParams, page postgres.Page[feedKey], now time.Time) db.SearchJobsParams {
+	lat, lng := convert.ValueOr(params.Lat, viewer.HomeLat), convert.ValueOr(params.Lng, viewer.HomeLng)
+	radiusKm := float64(convert.ValueOr(params.RadiusKm, viewer.RadiusKm))
+	box := geo.NewBoundingBox(lat, lng, radiusKm)
+	lowerDateBounds := []time.Time{geo.GetLocalDate(now, earliestZone), page.After.Date, convert.ValueOrZero(params.DateFrom).Time}
+
+	query := db.SearchJobsParams{
+		ViewerID: viewer.ID, Now: now, RowLimit: page.RowLimit(),
+		Lat: lat, Lng: lng, RadiusKm: radiusKm,
+		MinLat: box.MinLat, MaxLat: box.MaxLat, MinLng: box.MinLng, MaxLng: box.MaxLng,
+		AfterDate: page.After.Date, AfterDistanceKm: page.After.DistanceKm, AfterStartsAt: page.After.StartsAt, AfterID: page.After.ID,
+
+		DateFrom:    slices.MaxFunc(lowerDateBounds, time.Time.Compare),
+		MinFeeMinor: convert.ValueOrZero(params.MinFeeMinor),
+		ActKinds:    convert.Strings[string](convert.ValueOrZero(params.ActKind)),
+	}
+	if params.DateTo != nil {
+		query.DateTo = &params.DateTo.Time
+	}
+	if query.MinFeeMinor > 0 {
+		query.Currency = new(normalizeCurrency(params.Currency, geo.GetCurrency(viewer.Country)))
+	}
+	return query
+}
+
+func roundDistance(distanceKm float64) float64 {
+	return math.Round(distanceKm*10) / 10
+}
