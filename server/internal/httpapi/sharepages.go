@@ -1,0 +1,32 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+
+	"understudy/server/internal/api"
+	"understudy/server/internal/sharepage"
+)
+
+// sharePageResponse replaces the generated response types, which cannot send HTML with status 404.
+type sharePageResponse struct {
+	page sharepage.Page
+}
+
+func (r sharePageResponse) VisitGetJobSharePageResponse(w http.ResponseWriter) error {
+	return r.page.WriteResponse(w)
+}
+
+func (r sharePageResponse) VisitGetProfileSharePageResponse(w http.ResponseWriter) error {
+	return r.page.WriteResponse(w)
+}
+
+func (h *handler) GetJobSharePage(ctx context.Context, request api.GetJobSharePageRequestObject) (api.GetJobSharePageResponseObject, error) {
+	page, err := h.SharePages.GetJobPage(ctx, request.ID)
+	return sharePageResponse{page: page}, err
+}
+
+func (h *handler) GetProfileSharePage(ctx context.Context, request api.GetProfileSharePageRequestObject) (api.GetProfileSharePageResponseObject, error) {
+	page, err := h.SharePages.GetProfilePage(ctx, request.ID)
+	return sharePageResponse{page: page}, err
+}
