@@ -8,11 +8,11 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
-	"understudy/server/internal/auth"
 	"understudy/server/internal/db"
 	"understudy/server/internal/matching"
 	"understudy/server/internal/plans"
 	"understudy/server/internal/postgres"
+	"understudy/server/internal/profiles"
 )
 
 // CreateJob publishes a job. Repeating request.ID returns the job to its booker unchanged.
@@ -25,7 +25,7 @@ func (s *Service) CreateJob(ctx context.Context, bookerID uuid.UUID, request api
 }
 
 func createJob(ctx context.Context, tx *postgres.Tx, bookerID uuid.UUID, request api.JobRequest) error {
-	booker, err := auth.LockActiveUser(ctx, tx, bookerID)
+	booker, err := profiles.LockActiveUser(ctx, tx, bookerID)
 	if err != nil {
 		return err
 	}

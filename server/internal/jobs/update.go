@@ -10,12 +10,12 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
-	"understudy/server/internal/auth"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
 	"understudy/server/internal/notifications"
 	"understudy/server/internal/postgres"
+	"understudy/server/internal/profiles"
 	"understudy/server/internal/realtime"
 )
 
@@ -29,7 +29,7 @@ func (s *Service) UpdateJob(ctx context.Context, bookerID, jobID uuid.UUID, requ
 }
 
 func updateJob(ctx context.Context, tx *postgres.Tx, bookerID, jobID uuid.UUID, request api.JobRequest) error {
-	booker, err := auth.LockActiveUser(ctx, tx, bookerID)
+	booker, err := profiles.LockActiveUser(ctx, tx, bookerID)
 	if err != nil {
 		return err
 	}

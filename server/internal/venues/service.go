@@ -10,12 +10,12 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
-	"understudy/server/internal/auth"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/geo"
 	"understudy/server/internal/plans"
 	"understudy/server/internal/postgres"
+	"understudy/server/internal/profiles"
 )
 
 // Service reads and changes saved venues. Only its owner can see a venue.
@@ -55,7 +55,7 @@ func (s *Service) GetVenue(ctx context.Context, ownerID, venueID uuid.UUID) (api
 // CreateVenue saves a venue. Repeating request.ID returns the saved venue unchanged.
 func (s *Service) CreateVenue(ctx context.Context, ownerID uuid.UUID, request api.VenueRequest) (api.Venue, error) {
 	venue, err := postgres.RunTxValue(ctx, s.database, func(tx *postgres.Tx) (db.Venue, error) {
-		owner, err := auth.LockActiveUser(ctx, tx, ownerID)
+		owner, err := profiles.LockActiveUser(ctx, tx, ownerID)
 		if err != nil {
 			return db.Venue{}, err
 		}
