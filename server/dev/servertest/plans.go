@@ -7,16 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"understudy/server/internal/api"
-	"understudy/server/internal/plans"
-	"understudy/server/internal/server"
 )
-
-// WithReceiptVerifier replaces the fake store with verifier.
-func WithReceiptVerifier(verifier plans.ReceiptVerifier) Option {
-	return func(s *settings) {
-		s.dependencyEdits = append(s.dependencyEdits, func(dependencies *server.Dependencies) { dependencies.ReceiptVerifier = verifier })
-	}
-}
 
 // NewReceipt returns the fake store's receipt for a subscription whose id is the user's id.
 // The receipt for api.PlanFree is a lapsed subscription.

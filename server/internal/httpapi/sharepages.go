@@ -22,11 +22,11 @@ func (r sharePageResponse) VisitGetProfileSharePageResponse(w http.ResponseWrite
 }
 
 func (h *handler) GetJobSharePage(ctx context.Context, request api.GetJobSharePageRequestObject) (api.GetJobSharePageResponseObject, error) {
-	page, err := h.SharePages.GetJobPage(ctx, request.ID)
+	page, err := sharepage.GetJobPage(ctx, h.database, request.ID)
 	return sharePageResponse{page: page}, err
 }
 
 func (h *handler) GetProfileSharePage(ctx context.Context, request api.GetProfileSharePageRequestObject) (api.GetProfileSharePageResponseObject, error) {
-	page, err := h.SharePages.GetProfilePage(ctx, request.ID)
+	page, err := sharepage.GetProfilePage(ctx, h.database, request.ID)
 	return sharePageResponse{page: page}, err
 }

@@ -31,26 +31,16 @@ var (
 	}
 )
 
-// Service builds share pages.
-type Service struct {
-	database *postgres.Database
-}
-
-// NewService returns a Service.
-func NewService(database *postgres.Database) *Service {
-	return &Service{database: database}
-}
-
 // GetJobPage shows the act, town, date, times and fee of a job that takes applications, and nothing
 // of any other job. The title is the booker's free text, so it is never shown.
-func (s *Service) GetJobPage(ctx context.Context, jobID uuid.UUID) (Page, error) {
-	job, err := s.database.GetJob(ctx, jobID)
+func GetJobPage(ctx context.Context, database *postgres.Database, jobID uuid.UUID) (Page, error) {
+	job, err := database.GetJob(ctx, jobID)
 	switch {
 	case postgres.IsNoRows(err):
 		return missingPage, nil
 	case err != nil:
 		return Page{}, fmt.Errorf("get job %s: %w", jobID, err)
-	case !jobmodel.AcceptsApplications(job, s.database.Now()):
+	case !jobmodel.AcceptsApplications(job, database.Now()):
 		return closedJobPage, nil
 	}
 
@@ -73,8 +63,8 @@ func (s *Service) GetJobPage(ctx context.Context, jobID uuid.UUID) (Page, error)
 }
 
 // GetProfilePage links to a profile in the app. Profiles are for signed-in users, so the page holds no personal data.
-func (s *Service) GetProfilePage(ctx context.Context, userID uuid.UUID) (Page, error) {
-	user, err := s.database.GetUser(ctx, userID)
+func GetProfilePage(ctx context.Context, database *postgres.Database, userID uuid.UUID) (Page, error) {
+	user, err := database.GetUser(ctx, userID)
 	switch {
 	case postgres.IsNoRows(err), user.DeletedAt != nil, user.SuspendedAt != nil:
 		return missingPage, nil
