@@ -60,6 +60,11 @@ async function copyText(message: string): Promise<void> {
 export function createBrowserAdapters(): DeviceAdapters {
   // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
 
   return {
     tokenStore,

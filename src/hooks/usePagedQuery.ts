@@ -20,7 +20,7 @@ interface PagedQueryOptions<Item> {
   meta?: QueryMeta;
 }
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 

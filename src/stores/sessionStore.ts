@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -37,6 +38,8 @@ export function endSession(): void {
   useSessionStore.setState(SIGNED_OUT_STATE);
   queryClient.clear();
   void persistOptions.persister.removeClient();
+  void Image.clearMemoryCache();
+  void Image.clearDiskCache();
 }
 
 /** Calls `listener` whenever a session ends. Returns the unsubscribe function. */

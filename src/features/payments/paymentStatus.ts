@@ -6,6 +6,7 @@ import { t } from '@/lib/i18n';
 import type { Payment, PaymentStatus } from '@/types/api';
 import { formatDate, formatDayMonth, toLocalDate } from '@/utils/dates';
 
+type PaymentState = Pick<Payment, 'status' | 'settlementType' | 'disputed'>;
 type DisplayStatus = PaymentStatus | 'disputed' | 'refunding';
 
 interface PaymentBadge {
@@ -24,7 +25,7 @@ const statusTones: Record<DisplayStatus, Tone> = {
   refunding: 'neutral',
 };
 
-function getDisplayStatus({ status, settlementType, disputed }: Payment): DisplayStatus {
+function getDisplayStatus({ status, settlementType, disputed }: PaymentState): DisplayStatus {
   if (status !== 'held') return status;
   if (settlementType === 'refund') return 'refunding';
   return disputed ? 'disputed' : 'held';
@@ -42,7 +43,7 @@ function describeHeldPayment({
   return t('payments.summaries.awaitingReply');
 }
 
-export function getPaymentBadge(payment: Payment): PaymentBadge {
+export function getPaymentBadge(payment: PaymentState): PaymentBadge {
   const status = getDisplayStatus(payment);
   return {
     label: t(`payments.statuses.${status}`),

@@ -25,13 +25,16 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    // Android shows no banner for a silent notification.
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    // In the foreground, the open thread or the Messages badge already shows a new message.
+    const isShown = request.content.data?.refType !== 'thread';
+    return {
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    };
+  },
 });
 
 export const pushService: PushService = {

@@ -3,8 +3,10 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
+import { useRealtime } from '@/features/realtime/hooks/useRealtime';
 
 export function SignedInStack(): ReactElement {
+  useRealtime();
   usePushNotifications();
 
   return (
