@@ -4,6 +4,7 @@ CREATE TABLE blocks (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (blocker_id, blocked_id)
 );
+CREATE INDEX blocks_blocker_created_idx ON blocks (blocker_id, created_at, blocked_id);
 CREATE INDEX blocks_blocked_idx ON blocks (blocked_id, blocker_id);
 
 -- A block applies in both directions.

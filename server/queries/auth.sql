@@ -69,3 +69,9 @@ DELETE FROM signup_tokens WHERE token_hash = @token_hash AND expires_at > @now R
 
 -- name: DeleteExpiredSignupTokens :exec
 DELETE FROM signup_tokens WHERE expires_at <= @now;
+
+-- name: DeleteUserVerificationCodes :exec
+DELETE FROM verification_codes USING users WHERE users.id = @user_id AND recipient IN (users.email, users.phone);
+
+-- name: DeleteUserSignupTokens :exec
+DELETE FROM signup_tokens USING users WHERE users.id = @user_id AND signup_tokens.phone = users.phone;

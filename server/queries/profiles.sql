@@ -21,7 +21,7 @@ SELECT * FROM users WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 -- name: UpdateProfile :exec
 -- Standby ends with the performer role.
 UPDATE users
-SET display_name = @display_name, bio = @bio, recording_urls = @recording_urls, photo_id = @photo_id,
+SET display_name = @display_name, bio = @bio, recording_urls = @recording_urls,
     roles = @roles, act_kinds = @act_kinds, skills = @skills,
     home_lat = @home_lat, home_lng = @home_lng, home_town = @home_town, country = @country, time_zone = @time_zone,
     radius_km = @radius_km, distance_unit = @distance_unit, share_phone = @share_phone,
@@ -29,8 +29,8 @@ SET display_name = @display_name, bio = @bio, recording_urls = @recording_urls, 
     standby_until = CASE WHEN 'performer' = ANY(@roles::text[]) THEN standby_until END
 WHERE id = @id;
 
--- name: ClearProfilePhoto :exec
-UPDATE users SET photo_id = NULL WHERE id = @id;
+-- name: SetProfilePhoto :exec
+UPDATE users SET photo_id = @photo_id WHERE id = @id;
 
 -- name: IsPhotoOwner :one
 SELECT EXISTS (SELECT FROM photos WHERE id = @photo_id AND owner_id = @user_id);

@@ -2,8 +2,11 @@ package servertest
 
 import (
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
+	"understudy/server/internal/accounts"
 	"understudy/server/internal/api"
+	"understudy/server/internal/postgres"
 )
 
 func (u *User) TryBlockUser(userID uuid.UUID) *Response {
@@ -24,4 +27,29 @@ func (u *User) TryDeleteAccount() *Response {
 
 func (u *User) DeleteAccount() {
 	u.TryDeleteAccount().RequireSuccess()
+}
+
+// SuspendUser does what the operator's suspend-user command does.
+func (s *Server) SuspendUser(userID uuid.UUID) {
+	ctx := s.T.Context()
+	require.NoError(s.T, s.Database.RunTx(ctx, func(tx *postgres.Tx) error { return accounts.SuspendUser(ctx, tx, userID) }))
+}
+
+// NewReportRequest returns a valid report of the profile of userID.
+func NewReportRequest(userID uuid.UUID) api.ReportRequest {
+	return api.ReportRequest{ID: uuid.New(), UserID: userID, Reason: api.ReportReasonSpam}
+}
+
+func (u *User) TryCreateReport(request api.ReportRequest) *Response {
+	return u.Read(u.API.CreateReport(u.T.Context(), request))
+}
+
+// ReportUser returns the id of a new report of userID.
+func (u *User) ReportUser(userID uuid.UUID, edits ...func(*api.ReportRequest)) uuid.UUID {
+	request := NewReportRequest(userID)
+	for _, editRequest := range edits {
+		editRequest(&request)
+	}
+	u.TryCreateReport(request).RequireSuccess()
+	return request.ID
 }

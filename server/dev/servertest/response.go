@@ -4,7 +4,9 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"strconv"
 	"sync"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -68,6 +70,14 @@ func (r *Response) RequireNotFound() {
 func (r *Response) RequireUnauthenticated() {
 	r.t.Helper()
 	r.RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
+}
+
+// RequireRateLimited requires a 429 error whose Retry-After header equals retryAfter.
+func (r *Response) RequireRateLimited(retryAfter time.Duration) api.Error {
+	r.t.Helper()
+	apiError := r.RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	require.Equal(r.t, strconv.Itoa(int(retryAfter.Seconds())), r.Header.Get("Retry-After"))
+	return apiError
 }
 
 // RequireFieldError requires a 422 error that gives code for the field at path.

@@ -6,6 +6,7 @@ import (
 	"context"
 	"io"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"os"
 	"testing"
@@ -46,7 +47,7 @@ type Server struct {
 	Anonymous *User
 
 	dependencies server.Dependencies
-	httpServer   *httptest.Server
+	httpClient   *http.Client
 }
 
 // New marks t as parallel and starts a server that lives until t ends.
@@ -101,7 +102,14 @@ func startInstance(t TB, cfg config.Config, providers *fakes.Providers, dependen
 	httpServer := httptest.NewServer(instance.Handler)
 	t.Cleanup(httpServer.Close)
 
-	s := &Server{Server: instance, Providers: providers, T: t, URL: httpServer.URL, dependencies: dependencies, httpServer: httpServer}
+	s := &Server{Server: instance, Providers: providers, T: t, URL: httpServer.URL, dependencies: dependencies, httpClient: httpServer.Client()}
+	s.Anonymous = s.NewUser(api.Session{})
+	return s
+}
+
+// Connect returns a Server that only sends requests, to a server that the test started at url.
+func Connect(t TB, url string) *Server {
+	s := &Server{T: t, URL: url, httpClient: &http.Client{}}
 	s.Anonymous = s.NewUser(api.Session{})
 	return s
 }
@@ -117,12 +125,4 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 func (s *Server) DrainTasks() {
 	s.T.Helper()
 	require.NoError(s.T, taskqueue.Drain(s.T.Context(), s.Server))
-}
-
-// CountRows returns the number of rows in table, for state that no operation exposes.
-func (s *Server) CountRows(table string) int {
-	s.T.Helper()
-	var rowCount int
-	require.NoError(s.T, s.Database.Pool.QueryRow(s.T.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
-	return rowCount
 }

@@ -88,7 +88,7 @@ func (s *Server) NewUser(session api.Session) *User {
 		user.Header.Set("Authorization", "Bearer "+session.Token)
 	}
 	var err error
-	user.API, err = apiclient.NewClient(s.URL, apiclient.WithHTTPClient(s.httpServer.Client()), apiclient.WithRequestEditorFn(user.addHeader))
+	user.API, err = apiclient.NewClient(s.URL, apiclient.WithHTTPClient(s.httpClient), apiclient.WithRequestEditorFn(user.addHeader))
 	require.NoError(s.T, err)
 	return user
 }

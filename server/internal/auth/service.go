@@ -4,7 +4,9 @@ package auth
 import (
 	"context"
 	"errors"
+	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
 	"understudy/server/internal/mail"
@@ -43,4 +45,16 @@ func (s *Service) RunSweep(ctx context.Context) error {
 		s.database.DeleteExpiredSignupTokens(ctx, now),
 		s.database.DeleteIdleSessions(ctx, now.Add(-sessionIdleTimeout)),
 	)
+}
+
+// EraseUserData deletes the sessions of userID and the codes and tokens of their email address and
+// phone number, which the user row must still hold.
+func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if err := tx.DeleteUserVerificationCodes(ctx, userID); err != nil {
+		return fmt.Errorf("delete codes of user %s: %w", userID, err)
+	}
+	if err := tx.DeleteUserSignupTokens(ctx, userID); err != nil {
+		return fmt.Errorf("delete sign-up tokens of user %s: %w", userID, err)
+	}
+	return EndAllSessions(ctx, tx, userID)
 }

@@ -61,7 +61,7 @@ type RateLimits struct {
 func Load(environment map[string]string) (Config, error) {
 	cfg, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, fmt.Errorf("parse environment: %w", err)
+		return Config{}, findUnparsableVariables(environment)
 	}
 	cfg.PublicURL = strings.TrimRight(cfg.PublicURL, "/")
 	for index, proxy := range cfg.TrustedProxies {
@@ -71,6 +71,17 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, errors.New("SMTP_HOST is required with SMS_GATEWAY_DOMAIN")
 	}
 	return cfg, validateConfig(cfg)
+}
+
+// findUnparsableVariables parses each variable alone, because env's errors name only struct fields.
+func findUnparsableVariables(environment map[string]string) error {
+	var errs []error
+	for name, value := range environment {
+		if _, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}}); err != nil {
+			errs = append(errs, fmt.Errorf("%s: %w", name, err))
+		}
+	}
+	return errors.Join(errs...)
 }
 
 func validateConfig(cfg Config) error {

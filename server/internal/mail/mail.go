@@ -4,6 +4,7 @@ package mail
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 
@@ -65,7 +66,8 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	msg.Subject(message.Subject)
 	msg.SetBodyString(gomail.TypeTextPlain, message.Body)
 	if err := s.client.DialAndSendWithContext(ctx, msg); err != nil {
-		return fmt.Errorf("send mail: %w", err)
+		// The error is logged and stored with a failed task, and a relay's refusal quotes the address.
+		return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), message.To, "[recipient]"))
 	}
 	return nil
 }

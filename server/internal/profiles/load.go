@@ -29,6 +29,12 @@ func LoadSummaries(ctx context.Context, queries *db.Queries, now time.Time, user
 	return summaries, nil
 }
 
+// ListSummaries is LoadSummaries in the order of userIDs.
+func ListSummaries(ctx context.Context, queries *db.Queries, now time.Time, userIDs []uuid.UUID) ([]api.UserSummary, error) {
+	summaries, err := LoadSummaries(ctx, queries, now, userIDs)
+	return convert.Slice(userIDs, func(userID uuid.UUID) api.UserSummary { return summaries[userID] }), err
+}
+
 // LoadSummary returns the summary of userID, which must exist.
 func LoadSummary(ctx context.Context, queries *db.Queries, now time.Time, userID uuid.UUID) (api.UserSummary, error) {
 	summaries, err := LoadSummaries(ctx, queries, now, []uuid.UUID{userID})
