@@ -1,1 +1,45 @@
-export const schedule = {};
+export const schedule = {
+  title: 'My stuff',
+  overline: 'Jobs and bookings',
+  bookedThisMonth: '{{count}} booked this month',
+  viewLabel: 'View',
+  views: { list: 'List', calendar: 'Calendar' },
+  statuses: {
+    offered: 'Offer',
+    disputed: 'Problem reported',
+    booked: 'Booked',
+    open: 'Open',
+    applied: 'Applied',
+    completed: 'Completed',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+  },
+  groups: {
+    offered: 'Offers waiting for a reply',
+    disputed: 'Problems to settle',
+    booked: 'Bookings',
+    open: 'Your open jobs',
+    applied: 'Applications',
+    closed: 'Past and closed',
+  },
+  applicantCount_zero: 'no applicants yet',
+  applicantCount_one: '{{count}} applicant',
+  applicantCount_other: '{{count}} applicants',
+  arrival: 'arrive {{time}}',
+  unpaid: 'waiting for payment',
+  legend: { closed: 'Past', unavailable: 'Day off' },
+  emptyDay: 'Nothing on this day.',
+  empty: {
+    title: 'Nothing in the diary',
+    performer: {
+      message: 'Jobs you apply for and bookings you accept will appear here.',
+      action: 'Find work',
+    },
+    booker: {
+      message: 'Jobs you post and the cover you book will appear here.',
+      action: 'Post a job',
+    },
+  },
+};

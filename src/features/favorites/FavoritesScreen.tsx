@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UserRow } from '@/components/UserRow';
+import { Card, DetailScreen, EmptyState, IconButton, PagedList, Text } from '@/components/ui';
+import { useActiveRole } from '@/hooks/useActiveRole';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { formatActs } from '@/utils/acts';
+import { joinDetails } from '@/utils/text';
+
+import { useFavorites } from './hooks/useFavorites';
+import { useSetFavorite } from './hooks/useSetFavorite';
+
+export function FavoritesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const role = useActiveRole();
+  const query = useFavorites();
+  const setFavorite = useSetFavorite();
+  const performers = query.data ?? [];
+
+  return (
+    <DetailScreen title={t('favorites.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        items={performers}
+        keyExtractor={({ id }) => id}
+        header={
+          performers.length > 0 && (
+            <Text color="secondary">{t(`favorites.introduction.${role}`)}</Text>
+          )
+        }
+        renderItem={(performer) => (
+          <Card>
+            <UserRow
+              user={performer}
+              detail={joinDetails([formatActs(performer), performer.homeTown])}
+              onPress={() => router.push(`/users/${performer.id}`)}
+              trailing={
+                <IconButton
+                  icon={HeartOff}
+                  accessibilityLabel={t('favorites.remove', { name: performer.displayName })}
+                  isBusy={setFavorite.isPending && setFavorite.variables?.userId === performer.id}
+                  onPress={() => setFavorite.mutate({ userId: performer.id, isFavorite: false })}
+                />
+              }
+            />
+          </Card>
+        )}
+        emptyState={
+          <EmptyState
+            icon={Heart}
+            title={t('favorites.emptyTitle')}
+            message={t('favorites.emptyMessage')}
+            action={{
+              label: t('favorites.shareProfile'),
+              onPress: () => router.push(`/users/${user.id}`),
+            }}
+          />
+        }
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, MonthCalendar, Overline, PagedList, Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { UnavailableDateSwitch } from '@/features/availability/components/UnavailableDateSwitch';
+import { useUnavailableDates } from '@/features/availability/hooks/useUnavailableDates';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useNow } from '@/hooks/useNow';
+import { formatDayHeading, toLocalDate } from '@/utils/dates';
+
+import { useCurrentMonth, useScheduleMonth } from '../hooks/useSchedule';
+import { buildMarkers, UNAVAILABLE_DATE_TONE } from '../scheduleItems';
+import { scheduleStatusVisuals } from '../scheduleStatus';
+import { ScheduleCard } from './ScheduleCard';
+
+const LEGEND_STATUSES = ['booked', 'offered', 'applied', 'open'] as const;
+
+export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const today = toLocalDate(now);
+  const currentMonth = useCurrentMonth();
+  const [month, setMonth] = useState(currentMonth);
+  const [selectedDate, setSelectedDate] = useState(today);
+  const isPerformer = useCurrentUser().roles.includes('performer');
+  const query = useScheduleMonth(month);
+  const unavailableDates = useUnavailableDates().data?.filter((date) => date.startsWith(month));
+
+  const items = query.data ?? [];
+  const markers = buildMarkers(items, unavailableDates);
+  const visibleTones = Object.values(markers).flat();
+  const legend: { tone: Tone; label: string }[] = [
+    ...LEGEND_STATUSES.map((status) => ({
+      tone: scheduleStatusVisuals[status].tone,
+      label: t(`schedule.statuses.${status}`),
+    })),
+    { tone: 'neutral', label: t('schedule.legend.closed') },
+    { tone: UNAVAILABLE_DATE_TONE, label: t('schedule.legend.unavailable') },
+  ];
+
+  function changeMonth(nextMonth: string): void {
+    setMonth(nextMonth);
+    setSelectedDate(nextMonth === currentMonth ? today : `${nextMonth}-01`);
+  }
+
+  return (
+    <PagedList
+      query={query}
+      items={items.filter(({ job }) => job.date === selectedDate)}
+      keyExtractor={({ job }) => job.id}
+      renderItem={(item) => <ScheduleCard item={item} />}
+      header={
+        <>
+          {header}
+          <MonthCalendar
+            month={month}
+            onMonthChange={changeMonth}
+            selectedDates={[selectedDate]}
+            onDayPress={setSelectedDate}
+            markers={markers}
+            legend={legend.filter(({ tone }) => visibleTones.includes(tone))}
+          />
+          <Overline>{formatDayHeading(selectedDate, now)}</Overline>
+        </>
+      }
+      emptyState={
+        <Card gap="xs">
+          <Text color="secondary">{t('schedule.emptyDay')}</Text>
+          {isPerformer && selectedDate >= today && <UnavailableDateSwitch date={selectedDate} />}
+        </Card>
+      }
+    />
+  );
+}
