@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, FactRow, Row, Text } from '@/components/ui';
+import { ScheduleBadge } from '@/features/schedule/components/ScheduleBadge';
+import { useNow } from '@/hooks/useNow';
+import type { Booking } from '@/types/api';
+import { formatDayHeading } from '@/utils/dates';
+import { formatTimeUntil } from '@/utils/durations';
+import { formatTime, getZoneLabel } from '@/utils/times';
+
+import { getBookingScheduleStatus } from '../bookingStatus';
+
+export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { job } = booking;
+
+  function formatVenueTime(time: string): string {
+    return [formatTime(time), getZoneLabel(job)].filter(Boolean).join(' ');
+  }
+
+  function getStartCaption(): string | null {
+    if (booking.status !== 'confirmed' || now >= new Date(job.endsAt)) return null;
+    return now >= new Date(job.startsAt)
+      ? t('bookings.times.inProgress')
+      : formatTimeUntil(job.startsAt, now);
+  }
+
+  return (
+    <>
+      <Row gap="sm" wrap>
+        <ScheduleBadge status={getBookingScheduleStatus(booking)} />
+        <Badge label={formatDayHeading(job.date, now)} />
+      </Row>
+      <Text variant="title" role="heading">
+        {job.title}
+      </Text>
+      <FactRow
+        facts={[
+          ...(job.arrivalTime
+            ? [{ label: t('bookings.times.arrival'), value: formatVenueTime(job.arrivalTime) }]
+            : []),
+          {
+            label: t('bookings.times.start'),
+            value: formatVenueTime(job.startTime),
+            caption: getStartCaption(),
+          },
+          {
+            label: t('bookings.times.end'),
+            value: formatVenueTime(job.endTime),
+            caption: job.endsNextDay ? t('bookings.times.nextDay') : t('bookings.times.sameDay'),
+          },
+        ]}
+      />
+    </>
+  );
+}

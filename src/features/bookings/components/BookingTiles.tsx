@@ -1,0 +1,63 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ActionTile, Row, showToast } from '@/components/ui';
+import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
+import type { Booking } from '@/types/api';
+
+import { useCalendarEvent } from '../hooks/useCalendarEvent';
+import { buildDirectionsUrl } from '../venueAddress';
+
+function openExternalUrl(url: string, failureMessage: string): void {
+  Linking.openURL(url).catch(() => showToast({ message: failureMessage, tone: 'warning' }));
+}
+
+export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const { openThread } = useOpenThread();
+  const { isSaved, saveEvent } = useCalendarEvent(booking);
+  const { contactPhone: phone, threadId, job } = booking;
+
+  return (
+    <Row gap="sm" align="stretch">
+      <ActionTile
+        icon={MessageCircle}
+        label={t('bookings.tiles.message')}
+        onPress={() => openThread({ threadId })}
+      />
+      {phone && (
+        <ActionTile
+          icon={Phone}
+          label={t('bookings.tiles.call')}
+          onPress={() => openExternalUrl(`tel:${phone}`, t('bookings.tiles.callFailed', { phone }))}
+        />
+      )}
+      {job.venueSnapshot.address ? (
+        <ActionTile
+          icon={Navigation}
+          label={t('bookings.tiles.directions')}
+          onPress={() =>
+            openExternalUrl(
+              buildDirectionsUrl(job.venueSnapshot),
+              t('bookings.tiles.directionsFailed'),
+            )
+          }
+        />
+      ) : null}
+      <ActionTile
+        icon={isSaved ? CalendarCheck : CalendarPlus}
+        label={isSaved ? t('bookings.calendar.added') : t('bookings.calendar.add')}
+        accessibilityLabel={
+          isSaved ? t('bookings.calendar.addedLabel') : t('bookings.calendar.addLabel')
+        }
+        onPress={saveEvent}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UserRow } from '@/components/UserRow';
+import { Card, IconButton, Notice, Overline } from '@/components/ui';
+import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
+import type { Booking } from '@/types/api';
+
+import { getCounterparty, getCounterpartyName } from '../counterparty';
+
+export function CounterpartyCard({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const { openThread } = useOpenThread();
+  const counterparty = getCounterparty(booking);
+
+  return (
+    <Card gap="sm">
+      <Overline>{t(`bookings.counterparty.${booking.role}`)}</Overline>
+      <UserRow
+        user={counterparty}
+        onPress={() => router.push(`/users/${counterparty.id}`)}
+        trailing={
+          booking.status !== 'confirmed' && (
+            <IconButton
+              icon={MessageCircle}
+              accessibilityLabel={t('bookings.tiles.message')}
+              onPress={() => openThread({ threadId: booking.threadId })}
+            />
+          )
+        }
+      />
+      {booking.ratingStars ? (
+        <Notice icon={Star}>
+          {t('bookings.rating.given', {
+            name: getCounterpartyName(booking),
+            stars: booking.ratingStars,
+          })}
+        </Notice>
+      ) : null}
+    </Card>
+  );
+}
