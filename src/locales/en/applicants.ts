@@ -1,1 +1,64 @@
-export const applicants = {};
+export const applicants = {
+  title: 'Applicants',
+  goneTitle: 'Job not available',
+  share: 'Share job',
+  alerted_one: '{{count}} person alerted',
+  alerted_other: '{{count}} people alerted',
+  groups: {
+    booked: 'Your cover',
+    offered: 'Waiting for a reply',
+    suggested: 'Suggested cover · {{count}}',
+    applied: 'Applied · {{count}}',
+    favorite: 'From your trusted list · {{count}}',
+    standby: 'On standby nearby · {{count}}',
+    closed: 'No longer in the running · {{count}}',
+  },
+  badges: {
+    accepted: 'Booked',
+    offered: 'Offer sent',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+    job_cancelled: 'Job cancelled',
+    job_expired: 'Job expired',
+    offer_expired: 'Offer expired',
+    offer_declined: 'Turned it down',
+    suggested: 'Suggested',
+    standby: 'Standby',
+    favorite: 'Trusted',
+  },
+  completedCount: '{{count}} completed',
+  cancelledCount: '{{count}} cancelled',
+  message: 'Message {{name}}',
+  offer: 'Make offer',
+  offerLabel: 'Make offer to {{name}}',
+  unavailable: 'No longer free at this time',
+  viewOffer: 'View offer',
+  viewBooking: 'View booking',
+  decline: {
+    action: 'Decline',
+    label: 'Decline {{name}}',
+    title: 'Decline {{name}}?',
+    applicantMessage: "We'll let them know. They can't apply for this job again.",
+    candidateMessage:
+      "They'll be taken off the list for this job. They haven't applied, so we won't tell them.",
+    confirm: 'Yes, decline',
+    keep: 'Keep on the list',
+    done: 'You declined {{name}}',
+  },
+  jobNotices: {
+    offered:
+      'One offer at a time. You can ask someone else once this one is answered or cancelled.',
+    cancelled: 'You cancelled this job.',
+    expired: 'This job reached its start time without a booking.',
+  },
+  postAgain: 'Post again',
+  requestedUnavailable:
+    "The performer you picked can't be offered this job. They may be booked elsewhere, have the day off or be out of range.",
+  empty: {
+    title: 'No one yet',
+    message:
+      "We'll tell you the moment someone applies. Share the job to reach the people you know.",
+    closedTitle: 'No applicants',
+    closedMessage: 'Nobody applied while this job was open.',
+  },
+};
