@@ -41,6 +41,13 @@ export function formatDate(date: string): string {
   );
 }
 
+/** "Wed 29 Sep" */
+export function formatShortDate(date: string): string {
+  return getDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }).format(
+    parseLocalDate(date),
+  );
+}
+
 /** "9 April 1962" */
 export function formatLongDate(date: string): string {
   return getDateFormatter({ day: 'numeric', month: 'long', year: 'numeric' }).format(
@@ -75,6 +82,11 @@ function getRelativeDayName(date: string, now: Instant): string | null {
 /** "Today", "Tomorrow", "Yesterday" or "Sat 19 June" */
 export function formatRelativeDay(date: string, now: Instant): string {
   return getRelativeDayName(date, now) ?? formatDate(date);
+}
+
+/** "Today", "Tomorrow", "Yesterday" or "Wed 29 Sep" */
+export function formatShortDay(date: string, now: Instant): string {
+  return getRelativeDayName(date, now) ?? formatShortDate(date);
 }
 
 /** "Today · Fri 11 June" or "Sat 19 June" */

@@ -6,6 +6,8 @@ export interface Coordinates {
   lng: number;
 }
 
+export const MAX_RADIUS_KM = 200;
+
 const EARTH_RADIUS_KM = 6371.0088;
 const KM_PER_MILE = 1.609344;
 

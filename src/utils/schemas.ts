@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 const MAX_NAME_LENGTH = 80;
 const MAX_TEXT_LENGTH = 4000;
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { toggleItem } from '@/utils/arrays';
+
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { ChipSelectProps } from './ChipSelect';
@@ -22,14 +24,6 @@ export function ChipMultiSelect<Value extends string | number>({
   trailing,
   ...fieldProps
 }: ChipMultiSelectProps<Value>): ReactElement {
-  function toggleOption(optionValue: Value): void {
-    onChange(
-      value.includes(optionValue)
-        ? value.filter((item) => item !== optionValue)
-        : [...value, optionValue],
-    );
-  }
-
   return (
     <Field {...fieldProps}>
       <ChipRow layout={layout}>
@@ -39,7 +33,7 @@ export function ChipMultiSelect<Value extends string | number>({
             label={option.label}
             icon={option.icon}
             isSelected={value.includes(option.value)}
-            onPress={() => toggleOption(option.value)}
+            onPress={() => onChange(toggleItem(value, option.value))}
           />
         ))}
         {trailing}

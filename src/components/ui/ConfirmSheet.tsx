@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 interface ConfirmSheetProps extends SheetControlProps {
   title: string;
+  subtitle?: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -9,6 +9,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDependencies } from '@/lib/dependencies';
 
 import { Field, type FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { sharedStyles } from './sharedStyles';
@@ -68,13 +69,11 @@ export function PickerField({
           </Text>
         </Pressable>
         {onClear && valueLabel ? (
-          <Pressable
+          <FieldButton
+            icon={X}
             accessibilityLabel={t('ui.clearField', { label })}
             onPress={onClear}
-            style={styles.clearButton}
-          >
-            <Icon icon={X} size={18} />
-          </Pressable>
+          />
         ) : null}
         {dialog.isOpen && (
           <DateTimePicker
@@ -94,5 +93,4 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   trigger: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  clearButton: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -spacing.md },
 });

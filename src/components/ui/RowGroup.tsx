@@ -1,17 +1,22 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, type SpacingName } from '@/constants/theme';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
 
-export function RowGroup({ children }: { children: ReactNode }): ReactElement | null {
+interface RowGroupProps {
+  /** The space above and below each row. */
+  gap?: SpacingName;
+  children: ReactNode;
+}
+
+export function RowGroup({ gap = 'xs', children }: RowGroupProps): ReactElement | null {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
 
   return (
-    <Card gap="xs" style={styles.group}>
+    <Card gap={gap} style={{ paddingVertical: spacing[gap] }}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -21,7 +26,3 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement | 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { paddingVertical: spacing.xs },
-});

@@ -4,17 +4,12 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 interface SheetModalProps {
   /** Called when the user drags the sheet down, taps outside it or presses Android's Back. */
@@ -38,16 +33,7 @@ export function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onDismiss);
 
   return (
     <BottomSheetModal

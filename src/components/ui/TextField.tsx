@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useContext, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -10,8 +10,8 @@ import { colors, spacing, typography } from '@/constants/theme';
 
 import { IsInSheetContext } from './contexts';
 import { Field, type FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
 import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
 
@@ -20,6 +20,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   icon?: LucideIcon;
   prefix?: string;
   suffix?: string;
+  trailing?: ReactNode;
   isPassword?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -32,6 +33,7 @@ export function TextField({
   icon,
   prefix,
   suffix,
+  trailing,
   isPassword = false,
   onFocus,
   onBlur,
@@ -85,14 +87,13 @@ export function TextField({
         />
         {suffix ? <Text variant="caption">{suffix}</Text> : null}
         {isPassword && (
-          <Pressable
+          <FieldButton
+            icon={isRevealed ? EyeOff : Eye}
             accessibilityLabel={t(isRevealed ? 'ui.hidePassword' : 'ui.showPassword')}
             onPress={() => setIsRevealed(!isRevealed)}
-            style={styles.revealButton}
-          >
-            <Icon icon={isRevealed ? EyeOff : Eye} />
-          </Pressable>
+          />
         )}
+        {trailing}
       </View>
     </Field>
   );
@@ -112,5 +113,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multilineInput: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
-  revealButton: { alignItems: 'center', justifyContent: 'center', marginRight: -spacing.md },
 });

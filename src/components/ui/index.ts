@@ -1,6 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { ActionTile } from './ActionTile';
-export { Avatar } from './Avatar';
+export { Avatar, type AvatarUser } from './Avatar';
 export { AvatarStack } from './AvatarStack';
 export { Badge } from './Badge';
 export { Button } from './Button';
@@ -23,6 +23,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FactRow } from './FactRow';
 export { Field } from './Field';
+export { FieldButton } from './FieldButton';
 export { FieldError } from './FieldError';
 export {
   FormChipSelect,
@@ -49,6 +50,7 @@ export { QueryScreen } from './QueryScreen';
 export { RemoteImage } from './RemoteImage';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
+export { ScreenIntro } from './ScreenIntro';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, type SheetControlProps } from './Sheet';

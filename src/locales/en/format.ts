@@ -13,5 +13,6 @@ export const format = {
   km: '{{count}} km',
   miles_one: '{{count}} mile',
   miles_other: '{{count}} miles',
+  upTo: 'Up to {{distance}}',
   lessThan: '< {{distance}}',
 };

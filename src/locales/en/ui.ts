@@ -1,4 +1,5 @@
 export const ui = {
+  appName: 'Understudy',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
@@ -38,7 +39,6 @@ export const ui = {
     placeholder: 'Search for a town or city',
     useLocation: 'Use my location',
     locating: 'Finding you…',
-    change: 'Change',
     noMatches: 'No town matches “{{query}}”. Try the nearest larger town.',
     denied: 'Location is off for Understudy. Type a town instead.',
     unavailable: "We couldn't find your location. Type a town instead.",
