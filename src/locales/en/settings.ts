@@ -1,1 +1,106 @@
-export const settings = {};
+import type { PushCategory } from '@/types/api';
+
+export const settings = {
+  invalidForm: 'Not saved yet. Check the fields marked in red.',
+  homeArea: {
+    title: 'Home area',
+    unit: 'Show distances in',
+    units: { km: 'Kilometres', miles: 'Miles' },
+    saved: 'Home area saved.',
+  },
+  notifications: {
+    title: 'Notifications',
+    overline: 'Alert me about',
+    hint: 'These control alerts on your phone. Everything still appears under the bell.',
+    categories: {
+      job_alerts: {
+        label: 'Cover needed',
+        description: 'Standby matches and jobs from bookers who trust you',
+      },
+      applications: { label: 'Applications', description: 'New, withdrawn and declined' },
+      bookings: {
+        label: 'Offers and bookings',
+        description: 'Offers, confirmations and cancellations',
+      },
+      messages: { label: 'Messages', description: 'From the people on your jobs' },
+      payments: { label: 'Payments', description: 'Payouts, refunds and failed payments' },
+      reminders: { label: 'Reminders', description: '24 hours and 3 hours before a booking' },
+    } satisfies Record<PushCategory, { label: string; description: string }>,
+  },
+  account: {
+    title: 'Account and privacy',
+    details: 'Your details',
+    phone: 'Phone number',
+    addPhone: 'Add',
+    privacyNote: 'Your email, date of birth and exact location are never shown to anyone.',
+    data: 'Your data',
+    download: 'Download my data',
+    downloadHint: 'Everything we store about you, in one file',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    confirm: 'Yes, sign out',
+    message:
+      'Saved jobs and any messages still queued are removed from this phone. Your account stays as it is.',
+  },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    incorrect: "That isn't your current password.",
+    hint: 'Changing it signs you out on your other devices.',
+    changed: 'Password changed.',
+  },
+  phone: {
+    subtitle: "We'll text you a code to check that it's yours. You can then sign in with it too.",
+    emptyTitle: 'No number yet',
+    emptyMessage:
+      "Add one to sign in by text and, if you choose, to let people you're booked with call you.",
+    add: 'Add a number',
+    change: 'Change',
+    saved: 'Phone number saved.',
+    share: 'Share with confirmed bookings',
+    shareHint: 'The other person can call you while the booking is confirmed.',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'Before you go',
+    intro: "Deleting your account can't be undone. This is what will happen.",
+    activity: 'Jobs and offers',
+    openJobs_one: '{{count}} open job is cancelled',
+    openJobs_other: '{{count}} open jobs are cancelled',
+    applications_one: '{{count}} application is withdrawn',
+    applications_other: '{{count}} applications are withdrawn',
+    offers_one: '{{count}} pending offer is cancelled',
+    offers_other: '{{count}} pending offers are cancelled',
+    bookings: 'Bookings and money',
+    effects: {
+      booker: {
+        refund: 'Cancelled. {{fee}} is refunded to you.',
+        release: 'Cancelled within 48 hours of the start, so {{fee}} is paid to the performer.',
+      },
+      performer: 'Cancelled. {{fee}} goes back to the booker.',
+      started: 'Already started, so the {{fee}} fee is settled as usual.',
+    },
+    forfeited: "You're owed {{amount}}. Without payout details, it goes back to the bookers.",
+    addPayoutDetails: 'Add payout details',
+    erased: 'Your profile, venues, photos, messages and notifications are erased',
+    retained: 'Payment records are kept, without your name',
+    action: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: "You'll be signed out, and there is no way to get the account back.",
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account has been deleted.',
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    description: 'Last-minute cover for performers, crew and the people who book them.',
+    townData: 'Town data',
+    townCredit:
+      'Town names and locations come from GeoNames, under the Creative Commons Attribution 4.0 licence. We have filtered the list by population.',
+    geoNames: 'GeoNames',
+    licence: 'CC BY 4.0 licence',
+  },
+};

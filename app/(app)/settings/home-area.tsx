@@ -1,0 +1,1 @@
+export { HomeAreaScreen as default } from '@/features/settings/HomeAreaScreen';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ResetPasswordScreen } from '@/features/auth/ResetPasswordScreen';
+
+export default function ResetPasswordRoute(): ReactElement {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  return <ResetPasswordScreen initialEmail={email} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DetailScreen, ScreenIntro } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useNow } from '@/hooks/useNow';
+import { formatDuration } from '@/utils/durations';
+
+import { usePhoneCodeForm, type PhoneVerifier } from '../hooks/usePhoneCodeForm';
+import type { SentCode } from '../hooks/usePhoneNumberForm';
+import { CodeField } from './CodeField';
+
+interface PhoneCodeStepProps<Result> {
+  sentCode: SentCode;
+  verifier: PhoneVerifier<Result>;
+  resendButton: ReactNode;
+  onBack: () => void;
+}
+
+export function PhoneCodeStep<Result>({
+  sentCode,
+  verifier,
+  resendButton,
+  onBack,
+}: PhoneCodeStepProps<Result>): ReactElement {
+  const { t } = useTranslation();
+  const { form, submit, isSubmitting } = usePhoneCodeForm(sentCode.phone, verifier);
+  const remainingMs = sentCode.expiresAt - useNow().getTime();
+  useAndroidBack(onBack);
+
+  return (
+    <DetailScreen
+      onBack={onBack}
+      footer={<Button label={t('auth.code.verify')} isBusy={isSubmitting} onPress={submit} />}
+    >
+      <ScreenIntro
+        title={t('auth.code.title')}
+        subtitle={t('auth.code.sentTo', { phone: sentCode.phone })}
+      />
+      <FormProvider {...form}>
+        <CodeField
+          hint={
+            remainingMs > 0
+              ? t('auth.code.expiresIn', { duration: formatDuration(remainingMs) })
+              : t('auth.errors.codeExpired')
+          }
+          onComplete={submit}
+        />
+      </FormProvider>
+      {resendButton}
+    </DetailScreen>
+  );
+}

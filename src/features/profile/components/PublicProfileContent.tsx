@@ -1,0 +1,96 @@
+import { openURL } from 'expo-linking';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActKindTile } from '@/components/ActKindTile';
+import {
+  Avatar,
+  Badge,
+  Column,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeading,
+  Text,
+} from '@/components/ui';
+import type { Profile } from '@/types/api';
+import { filterSkills, getActKindLabel, getSkillLabel } from '@/utils/acts';
+import { formatMonth, toLocalDate } from '@/utils/dates';
+
+import { splitUrl } from '../recordingUrls';
+import { ProfileFacts } from './ProfileFacts';
+
+export function PublicProfileContent({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const { user, roles, bio, recordingUrls } = profile;
+
+  return (
+    <>
+      <Column align="center" gap="sm">
+        <Avatar user={user} size={96} />
+        <Column gap="none">
+          <Text variant="title" role="heading" align="center">
+            {user.displayName}
+          </Text>
+          <Text color="secondary" align="center">
+            {user.homeTown}
+          </Text>
+        </Column>
+        <Row gap="sm" justify="center" wrap>
+          {roles.map((role) => (
+            <Badge
+              key={role}
+              label={t(`profile.roles.${role}`)}
+              tone={role === 'performer' ? 'info' : 'warning'}
+            />
+          ))}
+          {profile.isFavorite && (
+            <Badge label={t('profile.public.trusted')} tone="accent" icon={Heart} />
+          )}
+        </Row>
+      </Column>
+      <ProfileFacts user={user} />
+      {bio !== '' && (
+        <>
+          <SectionHeading title={t('profile.public.about')} />
+          <Text color="secondary">{bio}</Text>
+        </>
+      )}
+      {roles.includes('performer') && (
+        <>
+          <SectionHeading title={t('profile.public.acts')} />
+          {user.actKinds.map((actKind) => (
+            <ListRow
+              key={actKind}
+              leading={<ActKindTile actKind={actKind} />}
+              label={getActKindLabel(actKind)}
+              description={filterSkills(user.skills, [actKind]).map(getSkillLabel).join(', ')}
+            />
+          ))}
+        </>
+      )}
+      {recordingUrls.length > 0 && <SectionHeading title={t('profile.recordings.title')} />}
+      <RowGroup>
+        {recordingUrls.map((url, index) => {
+          const { host, path } = splitUrl(url);
+          return (
+            <ListRow
+              key={index}
+              icon={CirclePlay}
+              label={host}
+              description={path}
+              onPress={() => openURL(url)}
+            />
+          );
+        })}
+      </RowGroup>
+      <Text variant="caption" color="muted" align="center">
+        {t('profile.public.memberSince', {
+          month: formatMonth(toLocalDate(profile.createdAt).slice(0, 7)),
+        })}
+      </Text>
+    </>
+  );
+}
