@@ -45,7 +45,11 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 			"  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/%s", err, name)
 	}
 	defer conn.Close(ctx)
+	return CreateMissingDatabase(ctx, conn, name)
+}
 
+// CreateMissingDatabase is CreateDatabase on an open connection to the same server.
+func CreateMissingDatabase(ctx context.Context, conn *pgx.Conn, name string) error {
 	var exists bool
 	if err := conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists); err != nil {
 		return fmt.Errorf("look up database %s: %w", name, err)
@@ -54,7 +58,7 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 		return nil
 	}
 	if _, err := conn.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()); err != nil {
-		return fmt.Errorf("create database %s (role %s needs CREATEDB): %w", name, poolConfig.ConnConfig.User, err)
+		return fmt.Errorf("create database %s (role %s needs CREATEDB): %w", name, conn.Config().User, err)
 	}
 	return nil
 }

@@ -67,7 +67,7 @@ func Start(t TB, options ...Option) *Server {
 	settings := settings{
 		startTime:   StartTime,
 		logOutput:   t.Output(),
-		environment: map[string]string{"DATABASE_URL": CloneDatabase(t), "PHOTO_DIRECTORY": photoDirectory, "LOG_LEVEL": "error"},
+		environment: map[string]string{"DATABASE_URL": LeaseDatabase(t), "PHOTO_DIRECTORY": photoDirectory, "LOG_LEVEL": "error"},
 	}
 	for _, applyOption := range options {
 		applyOption(&settings)

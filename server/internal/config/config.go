@@ -15,8 +15,8 @@ import (
 // Config holds every setting. The file .env.example documents each variable.
 type Config struct {
 	DatabaseURL      string     `env:"DATABASE_URL" validate:"required"`
-	HTTPAddr         string     `env:"HTTP_ADDR" envDefault:":8080" validate:"tcp_addr"`
-	MetricsAddr      string     `env:"METRICS_ADDR" validate:"omitempty,tcp_addr"`
+	HTTPAddr         string     `env:"HTTP_ADDR" envDefault:":8080" validate:"contains=:"`
+	MetricsAddr      string     `env:"METRICS_ADDR" validate:"omitempty,contains=:"`
 	PublicURL        string     `env:"PUBLIC_URL" envDefault:"http://localhost:8080" validate:"http_url"`
 	OperatorEmail    string     `env:"OPERATOR_EMAIL" validate:"required_with=SMTP.Host,omitempty,email"`
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
