@@ -72,7 +72,7 @@ func TestPasswordResetRespondsIdenticallyForUnknownAddress(t *testing.T) {
 		for _, response := range []*servertest.Response{
 			tryRequestReset(server, email),
 			tryRequestReset(server, email),
-			tryResetPassword(server, email, "000000"),
+			tryResetPassword(server, email, incorrectCode),
 		} {
 			results = append(results, response.StatusCode, string(response.Body))
 		}

@@ -61,7 +61,6 @@ type Options struct {
 
 // handler implements api.StrictServerInterface.
 type handler struct {
-	api.StrictServerInterface
 	Services
 
 	config       config.Config

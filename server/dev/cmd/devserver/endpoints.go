@@ -37,12 +37,23 @@ func addDevEndpoints(srv *server.Server, providers *fakes.Providers) http.Handle
 	e := endpoints{server: srv, providers: providers}
 	mux := http.NewServeMux()
 	mux.Handle("/", srv.Handler)
+	mux.Handle("PUT /dev/clock", serveJSON(e.setClock))
 	mux.Handle("POST /dev/clock/advance", serveJSON(e.advanceClock))
 	mux.Handle("PUT /dev/payments/next-outcome", serveJSON(e.setNextPaymentOutcome))
 	mux.Handle("GET /dev/payments/operations", serveJSON(e.listPaymentOperations))
 	mux.Handle("GET /dev/codes", serveJSON(e.getLatestCode))
 	mux.Handle("GET /dev/logins", serveJSON(listLogins))
 	return mux
+}
+
+// setClock moves the clock in either direction and runs no sweep.
+func (e endpoints) setClock(r *http.Request) (any, error) {
+	var request struct{ Now time.Time }
+	if err := json.NewDecoder(r.Body).Decode(&request); err != nil || request.Now.IsZero() {
+		return nil, apperror.NewFieldError("now", api.FieldErrorCodeInvalid, "must be an RFC 3339 timestamp")
+	}
+	e.providers.Clock.Advance(request.Now.Sub(e.providers.Clock.Now()))
+	return map[string]any{"now": e.server.Database.Now()}, nil
 }
 
 func (e endpoints) advanceClock(r *http.Request) (any, error) {
