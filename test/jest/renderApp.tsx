@@ -41,6 +41,11 @@ afterAll(async () => {
   queryClient.clear();
 });
 
+beforeEach(() => {
+  // Responses from a real server arrive at any time, so they cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   cleanup();
   endSession();

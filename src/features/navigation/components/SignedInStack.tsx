@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BookingSync } from '@/features/bookings/components/BookingSync';
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
 import { useRealtime } from '@/features/realtime/hooks/useRealtime';
 
@@ -12,6 +13,7 @@ export function SignedInStack(): ReactElement {
   return (
     <BottomSheetModalProvider>
       <Stack screenOptions={{ headerShown: false }} />
+      <BookingSync />
     </BottomSheetModalProvider>
   );
 }
