@@ -1,1 +1,32 @@
-export const feed = {};
+export const feed = {
+  title: 'Find work',
+  area: '{{town}} · within {{distance}}',
+  datePresets: { any: 'Any day', today: 'Today', weekend: 'Weekend' },
+  myActs: 'My acts',
+  badges: { offered: 'Offer', applied: 'Applied', new: 'New' },
+  emptyTitle: 'Nothing yet',
+  emptyMessage: 'No open jobs nearby — widen your radius or go on standby.',
+  widenRadius: 'Widen radius',
+  clearFilters: 'Clear filters',
+  endOfList: "That's everything within {{distance}}.",
+  filters: {
+    title: 'Filters',
+    activeLabel: 'Filters, {{count}} on',
+    when: 'When',
+    dateFrom: 'From',
+    dateTo: 'To',
+    distance: 'Distance',
+    minimumFee: 'Minimum fee',
+    anyFee: 'Any',
+    actKinds: 'Kind of act',
+    clear: 'Clear',
+    apply: 'Show jobs',
+  },
+  origin: {
+    change: 'Change location',
+    title: 'Find work near',
+    home: 'Home',
+    other: 'Somewhere else',
+    hint: "This only changes what you see now. It isn't saved, and your home area stays the same.",
+  },
+};
