@@ -1,0 +1,74 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui';
+import { queryKeys } from '@/constants/queryKeys';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { createId } from '@/lib/createId';
+import { applyFieldErrors } from '@/lib/fieldErrors';
+import { queryClient } from '@/lib/queryClient';
+import { createVenue, updateVenue } from '@/services/venues';
+import type { Venue } from '@/types/api';
+import type { SubmittableForm } from '@/types/forms';
+import { goBack } from '@/utils/navigation';
+
+import {
+  EMPTY_VENUE,
+  toVenueRequest,
+  toVenueValues,
+  venueFormSchema,
+  type VenueFormOutput,
+  type VenueFormValues,
+} from '../venueSchema';
+import { invalidateVenueList } from './useVenues';
+
+interface VenueForm extends SubmittableForm<VenueFormValues, VenueFormOutput> {
+  guard: LeaveGuard;
+}
+
+/** Edits `savedVenue`, or creates a venue without one. */
+export function useVenueForm(savedVenue?: Venue): VenueForm {
+  const { t } = useTranslation();
+  const [newVenueId] = useState(createId);
+  const form = useForm<VenueFormValues, unknown, VenueFormOutput>({
+    resolver: standardSchemaResolver(venueFormSchema),
+    values: {
+      venue: savedVenue ? toVenueValues(savedVenue) : EMPTY_VENUE,
+      bring: savedVenue?.defaultBring ?? '',
+    },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const save = useApiMutation({
+    mutationFn: savedVenue ? updateVenue : createVenue,
+    onSuccess: async (venue) => {
+      queryClient.setQueryData(queryKeys.venues.detail(venue.id), venue);
+      await invalidateVenueList();
+      showToast({ message: t('venues.saved') });
+      guard.leave(goBack);
+    },
+    onError: (error) =>
+      applyFieldErrors(form, error, {
+        name: { name: 'venue.name' },
+        address: { name: 'venue.address' },
+        accessNotes: { name: 'venue.accessNotes' },
+        defaultBring: { name: 'bring' },
+      }),
+  });
+
+  return {
+    form,
+    guard,
+    submit: form.handleSubmit(({ venue, bring }) =>
+      save.mutate({
+        id: savedVenue?.id ?? newVenueId,
+        ...toVenueRequest(venue),
+        defaultBring: bring,
+      }),
+    ),
+    isSubmitting: save.isPending,
+  };
+}
