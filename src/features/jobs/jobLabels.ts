@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { t } from '@/lib/i18n';
 import type { ActKind, Job, JobSummary, Skill } from '@/types/api';
 import { getActKindLabel, getSkillLabel } from '@/utils/acts';
-import { formatRelativeDay, toLocalDate } from '@/utils/dates';
+import { formatShortDay, toLocalDate } from '@/utils/dates';
 import { formatMoney, getMinorUnitFactor } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatJobSchedule, formatTime, getZoneLabel } from '@/utils/times';
@@ -33,11 +33,11 @@ export function hasApplicationDeadline(job: JobSummary): boolean {
   return dayjs(job.applicationDeadlineAt).isBefore(job.startsAt);
 }
 
-/** "17:00" today, otherwise "Sat 19 June 17:00", in the venue's zone. */
+/** "17:00" today, otherwise "Sat 19 Jun 17:00", in the venue's zone. */
 export function formatApplicationDeadline(job: Job, now: Date): string {
   const date = job.applicationDeadlineDate;
   return [
-    date !== toLocalDate(now) && formatRelativeDay(date, now),
+    date !== toLocalDate(now) && formatShortDay(date, now),
     formatTime(job.applicationDeadlineTime),
     getZoneLabel(job),
   ]

@@ -44,7 +44,7 @@ export function CancelJobSheet({
       subtitle={formatJobSubtitle(job, now)}
       message={t(`jobs.cancel.outcomes.${outcome}`, { name })}
       confirmLabel={t(
-        settlement === 'release' ? 'jobs.cancel.confirmAndPay' : 'jobs.cancel.action',
+        settlement === 'release' ? 'jobs.cancel.confirmAndPay' : 'jobs.cancel.confirm',
       )}
       cancelLabel={t('jobs.cancel.keep')}
       onConfirm={() => mutate({ expectedSettlement: settlement })}

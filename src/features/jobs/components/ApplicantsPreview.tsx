@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UserRow } from '@/components/UserRow';
+import {
+  Button,
+  Card,
+  CardSkeleton,
+  IconTile,
+  Notice,
+  Row,
+  SectionHeading,
+  Text,
+} from '@/components/ui';
+import { ApplicantBadge } from '@/features/applicants/components/ApplicantBadge';
+import type { useApplicants } from '@/features/applicants/hooks/useApplicants';
+import { getErrorMessage } from '@/lib/errors';
+import type { Job } from '@/types/api';
+
+interface ApplicantsPreviewProps extends Pick<
+  ReturnType<typeof useApplicants>,
+  'query' | 'applicants'
+> {
+  job: Job;
+}
+
+const PREVIEW_COUNT = 3;
+
+export function ApplicantsPreview({
+  job,
+  query,
+  applicants,
+}: ApplicantsPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const isOpen = job.status === 'open';
+
+  function openApplicants(): void {
+    router.push(`/jobs/${job.id}/applicants`);
+  }
+
+  function renderContent(): ReactElement {
+    if (query.data === undefined) {
+      if (query.isFetching) return <CardSkeleton count={1} />;
+      return (
+        <Notice tone="danger" action={{ label: t('ui.retry'), onPress: query.refetch }}>
+          {getErrorMessage(query.error)}
+        </Notice>
+      );
+    }
+    return (
+      <Card>
+        {applicants.slice(0, PREVIEW_COUNT).map((applicant) => (
+          <UserRow
+            key={applicant.performer.id}
+            user={applicant.performer}
+            trailing={<ApplicantBadge applicant={applicant} />}
+            onPress={openApplicants}
+          />
+        ))}
+        {applicants.length === 0 && (
+          <Row>
+            <IconTile icon={Users} tone="neutral" />
+            <Text color="secondary" flex>
+              {t(isOpen ? 'jobs.applicants.empty' : 'jobs.applicants.none')}
+            </Text>
+          </Row>
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading
+        title={t('jobs.applicants.title')}
+        action={
+          applicants.length > 0 && (
+            <Button
+              variant="link"
+              label={t('jobs.applicants.seeAll')}
+              accessibilityLabel={t('jobs.applicants.seeAllLabel')}
+              onPress={openApplicants}
+            />
+          )
+        }
+      />
+      {renderContent()}
+      {isOpen && (
+        <Notice tone="neutral" icon={BellRing}>
+          {t('jobs.applicants.alertedCount', { count: job.alertedCount ?? 0 })}
+        </Notice>
+      )}
+    </>
+  );
+}

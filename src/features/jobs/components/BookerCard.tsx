@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UserRow } from '@/components/UserRow';
+import { Card, Icon } from '@/components/ui';
+import type { UserSummary } from '@/types/api';
+import { joinDetails } from '@/utils/text';
+
+export function BookerCard({ booker }: { booker: UserSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { completedBookingCount, cancelledBookingCount } = booker;
+  const detail = joinDetails([
+    completedBookingCount > 0
+      ? t('jobs.bookingCount', { count: completedBookingCount })
+      : booker.homeTown,
+    cancelledBookingCount > 0 && t('jobs.cancelledCount', { count: cancelledBookingCount }),
+  ]);
+
+  return (
+    <Card
+      accessibilityLabel={t('jobs.bookerLabel', { name: booker.displayName })}
+      onPress={booker.deleted ? undefined : () => router.push(`/users/${booker.id}`)}
+    >
+      <UserRow
+        user={booker}
+        detail={detail}
+        trailing={!booker.deleted && <Icon icon={ChevronRight} size={18} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components/ui';
+import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
+import type { Job } from '@/types/api';
+
+import { getEngagementAction } from '../engagementAction';
+
+interface PerformerFooterProps {
+  job: Job;
+  onApply: () => void;
+  onWithdraw: () => void;
+}
+
+export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { openThread } = useOpenThread();
+  const { application, allowedActions } = job;
+  const messageAction = application && {
+    label: t('jobs.message'),
+    onPress: () => openThread({ threadId: application.threadId }),
+  };
+
+  if (messageAction && allowedActions.includes('withdraw')) {
+    return (
+      <Row gap="sm">
+        <Button variant="secondary" label={t('jobs.withdraw.action')} onPress={onWithdraw} />
+        <Button icon={MessageCircle} {...messageAction} flex />
+      </Row>
+    );
+  }
+
+  const findWorkAction = { label: t('jobs.findWork'), onPress: () => router.dismissTo('/') };
+  const primaryAction = allowedActions.includes('apply')
+    ? { label: t('jobs.apply.action'), onPress: onApply }
+    : (getEngagementAction(job) ?? findWorkAction);
+
+  return (
+    <Row gap="sm">
+      {messageAction && <Button variant="secondary" {...messageAction} />}
+      <Button {...primaryAction} flex />
+    </Row>
+  );
+}
