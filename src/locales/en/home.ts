@@ -1,1 +1,29 @@
-export const home = {};
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  needsYou: 'Needs you',
+  appliedCount: '{{count}} applied',
+  standbyCount: '{{count}} on standby',
+  candidatesAvailable: 'Free to take an offer',
+  activeJobs: 'Your jobs',
+  steps: { posted: 'Posted', offered: 'Offered', booked: 'Booked', paid: 'Paid' },
+  favorites: 'Your trusted list',
+  favoritesEmpty: 'Start your trusted list',
+  favoritesEmptyHint: 'People you save hear about your jobs and can be booked without applying.',
+  seeAll: 'See all',
+  seeAllFavorites: 'See all on your trusted list',
+  venues: 'Your venues',
+  venuesLabel: 'Saved venues',
+  venuesHint: 'Address, access notes and kit list, ready for your next post.',
+  prompt: {
+    overline: 'Need cover?',
+    firstJobTitle: 'Post your first job',
+    title: 'Nothing to fill right now',
+    message: "When someone drops out, post the job and we'll alert people nearby.",
+    action: 'Find cover',
+    steps: {
+      post: { title: 'Say what you need', text: "We'll alert people on standby nearby." },
+      choose: { title: 'Choose your cover', text: 'Check ratings, chat and make an offer.' },
+      pay: { title: 'Pay safely', text: 'The fee is held until 24 hours after the job.' },
+    },
+  },
+};
