@@ -2542,6 +2542,9 @@ components:
         status: { $ref: '#/components/schemas/ApplicationStatus' }
         declineReason: { $ref: '#/components/schemas/DeclineReason' }
         initiatedBy: { $ref: '#/components/schemas/Role' }
+        latestOfferStatus:
+          allOf: [{ $ref: '#/components/schemas/OfferStatus' }]
+          description: Of the job's latest offer to this performer.
         isFavorite:
           type: boolean
           description: Whether the caller has saved the performer.
@@ -2742,6 +2745,7 @@ components:
       required:
         - id
         - jobId
+        - jobVersion
         - bookerId
         - performerId
         - feeMinor
@@ -2754,6 +2758,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         jobId: { type: string, format: uuid }
+        jobVersion: { type: integer, format: int32 }
         bookerId: { type: string, format: uuid }
         performerId: { type: string, format: uuid }
         feeMinor: { type: integer, format: int64 }
