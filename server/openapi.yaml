@@ -702,6 +702,11 @@ paths:
           content:
             text/html:
               schema: { type: string, format: binary }
+        '404':
+          description: Not found
+          content:
+            text/html:
+              schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Failure' }
 
   /share/users/{id}:
@@ -714,6 +719,11 @@ paths:
       responses:
         '200':
           description: OK
+          content:
+            text/html:
+              schema: { type: string, format: binary }
+        '404':
+          description: Not found
           content:
             text/html:
               schema: { type: string, format: binary }
