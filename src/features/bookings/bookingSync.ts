@@ -1,7 +1,7 @@
 import type { DeviceCalendar } from '@/lib/device/types';
 import { queryClient } from '@/lib/queryClient';
 import { removeCalendarEventLink, type CalendarEventLink } from '@/stores/calendarEventStore';
-import type { BookingSummary } from '@/types/api';
+import type { Booking, BookingSummary } from '@/types/api';
 
 import { getBookingQueryOptions } from './bookingQueries';
 
@@ -9,10 +9,16 @@ const MAX_CACHED_BOOKING_COUNT = 50;
 
 /**
  * Caches the details of the soonest of `confirmedBookings` (latest start first) for offline use.
+ * A booking is fetched only if it is not cached or its job has been edited.
  */
 export function cacheBookings(confirmedBookings: readonly BookingSummary[]): void {
-  for (const { id } of confirmedBookings.slice(-MAX_CACHED_BOOKING_COUNT).reverse()) {
-    void queryClient.prefetchQuery(getBookingQueryOptions(id));
+  for (const { id, jobVersion } of confirmedBookings.slice(-MAX_CACHED_BOOKING_COUNT).reverse()) {
+    const options = getBookingQueryOptions(id);
+    const cachedBooking = queryClient.getQueryData<Booking>(options.queryKey);
+    // Rewriting a current entry renews its timestamp: the persisted cache evicts the oldest first.
+    if (cachedBooking?.jobVersion === jobVersion)
+      queryClient.setQueryData(options.queryKey, cachedBooking);
+    else void queryClient.prefetchQuery(options);
   }
 }
 

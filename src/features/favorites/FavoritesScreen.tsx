@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UserRow } from '@/components/UserRow';
 import { Card, DetailScreen, EmptyState, IconButton, PagedList, Text } from '@/components/ui';
+import { useProfile } from '@/features/profile/hooks/useProfile';
+import { useShareProfile } from '@/features/profile/hooks/useShareProfile';
 import { useActiveRole } from '@/hooks/useActiveRole';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatActs } from '@/utils/acts';
@@ -16,7 +18,8 @@ import { useSetFavorite } from './hooks/useSetFavorite';
 
 export function FavoritesScreen(): ReactElement {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const ownProfile = useProfile(useCurrentUser().id).data;
+  const shareProfile = useShareProfile();
   const role = useActiveRole();
   const query = useFavorites();
   const setFavorite = useSetFavorite();
@@ -55,10 +58,12 @@ export function FavoritesScreen(): ReactElement {
             icon={Heart}
             title={t('favorites.emptyTitle')}
             message={t('favorites.emptyMessage')}
-            action={{
-              label: t('favorites.shareProfile'),
-              onPress: () => router.push(`/users/${user.id}`),
-            }}
+            action={
+              ownProfile && {
+                label: t('favorites.shareProfile'),
+                onPress: () => shareProfile(ownProfile),
+              }
+            }
           />
         }
       />

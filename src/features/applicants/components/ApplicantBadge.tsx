@@ -27,9 +27,15 @@ const badgeVisuals = {
 
 type BadgeName = keyof typeof badgeVisuals;
 
-function getOutcomeBadgeName({ status, declineReason }: Application): BadgeName | null {
+function getOutcomeBadgeName({
+  status,
+  declineReason,
+  latestOfferStatus,
+}: Application): BadgeName | null {
   if (declineReason === 'job_cancelled' || declineReason === 'job_expired') return declineReason;
   if (status !== 'applied' && status !== 'withdrawn') return status;
+  if (latestOfferStatus === 'expired' || latestOfferStatus === 'declined')
+    return `offer_${latestOfferStatus}`;
   return null;
 }
 
