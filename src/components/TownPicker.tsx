@@ -29,6 +29,7 @@ const MAX_SEARCH_LENGTH = 80;
 export function TownPicker({ label, value, onChange, error }: TownPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const [isLocationRequested, setIsLocationRequested] = useState(false);
   const { status, requestLocation } = useDeviceLocation();
   const nearestTown = useApiMutation({
     mutationFn: getNearestTown,
@@ -40,10 +41,12 @@ export function TownPicker({ label, value, onChange, error }: TownPickerProps): 
   function selectTown(town: Town): void {
     Keyboard.dismiss();
     setSearchText('');
+    setIsLocationRequested(false);
     onChange(town);
   }
 
   async function selectDeviceLocation(): Promise<void> {
+    setIsLocationRequested(true);
     const position = await requestLocation();
     if (position) nearestTown.mutate(position);
   }
@@ -72,7 +75,7 @@ export function TownPicker({ label, value, onChange, error }: TownPickerProps): 
         <TownResults searchText={searchText.trim()} onSelect={selectTown} />
       ) : (
         <>
-          {!value && <LocationNotice status={status} />}
+          {isLocationRequested && <LocationNotice status={status} />}
           <Button
             variant="secondary"
             size="small"

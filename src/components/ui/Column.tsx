@@ -21,7 +21,12 @@ export function Column({
   return (
     <View
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        {
+          rowGap: spacing[gap],
+          columnGap: spacing[gap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         flex && { flex: 1 },
         style,
       ]}

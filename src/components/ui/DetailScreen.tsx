@@ -22,6 +22,9 @@ interface DetailScreenProps extends DetailHeaderProps {
   children: ReactNode;
 }
 
+/** Keeps a focused field's error or first search result in view above the keyboard. */
+const FOCUSED_FIELD_CLEARANCE = 88;
+
 export function DetailScreen({
   tint,
   footer,
@@ -43,7 +46,7 @@ export function DetailScreen({
       <DetailHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[sharedStyles.screenContent, { paddingBottom: bottomInset }]}

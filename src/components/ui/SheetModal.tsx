@@ -97,6 +97,7 @@ function Handle(): ReactElement {
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
   background: {
+    marginHorizontal: -1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderWidth: 1,

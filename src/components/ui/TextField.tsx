@@ -100,7 +100,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  focusedFrame: { borderColor: colors.accent },
+  focusedFrame: { borderColor: colors.secondary },
   input: {
     ...typography.input,
     flex: 1,

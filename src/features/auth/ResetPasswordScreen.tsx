@@ -3,11 +3,15 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DetailScreen, ScreenIntro } from '@/components/ui';
+import { requestPasswordReset } from '@/services/auth';
 
 import { EmailField } from './components/EmailField';
 import { NewPasswordStep } from './components/NewPasswordStep';
 import { ResendButton } from './components/ResendButton';
-import { useResetRequestForm } from './hooks/useResetRequestForm';
+import { useCodeRequestForm } from './hooks/useCodeRequestForm';
+import { resetRequestSchema } from './schemas';
+
+const RESEND_DELAY_SECONDS = 60;
 
 export function ResetPasswordScreen({
   initialEmail = '',
@@ -15,13 +19,20 @@ export function ResetPasswordScreen({
   initialEmail?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, sentCode, editEmail } = useResetRequestForm(initialEmail);
+  const { form, submit, isSubmitting, sentCode, editRecipient } = useCodeRequestForm({
+    schema: resetRequestSchema,
+    defaultValues: { email: initialEmail },
+    requestCode: async ({ email }) => {
+      await requestPasswordReset(email);
+      return { email, resendInSeconds: RESEND_DELAY_SECONDS };
+    },
+  });
 
   if (sentCode) {
     return (
       <NewPasswordStep
         email={sentCode.email}
-        onBack={editEmail}
+        onBack={editRecipient}
         resendButton={
           <ResendButton availableAt={sentCode.resendAt} isBusy={isSubmitting} onPress={submit} />
         }

@@ -20,6 +20,13 @@ export const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH, t('auth.errors.passwordTooShort', { count: MIN_PASSWORD_LENGTH }))
   .max(MAX_PASSWORD_LENGTH, t('ui.tooLong', { count: MAX_PASSWORD_LENGTH }));
 
+export const phoneNumberSchema = z.object({
+  country: z.string(),
+  phone: z.string().trim().min(1, t('auth.errors.phoneRequired')),
+});
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
 export const codeSchema = z.string().length(CODE_LENGTH, t('auth.errors.codeIncomplete'));
 
 /** Texts for the server's field errors, for `applyFieldErrors`. */

@@ -49,7 +49,7 @@ export const profile = {
     town: 'Town',
     townRequired: 'Choose a town from the list, or use your location.',
     radius: 'Travel radius',
-    radiusHint: 'Find work and standby alerts cover jobs within this distance.',
+    radiusHint: "You'll see jobs within this distance of home.",
   },
   photo: {
     add: 'Add a photo',

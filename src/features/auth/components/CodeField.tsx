@@ -66,7 +66,7 @@ export function CodeField({ hint, onComplete }: CodeFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   box: { flex: 1, minHeight: 60, justifyContent: 'center', paddingHorizontal: spacing.none },
-  activeBox: { borderColor: colors.accent },
+  activeBox: { borderColor: colors.secondary },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: colors.input },
 });

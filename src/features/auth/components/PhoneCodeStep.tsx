@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, DetailScreen, ScreenIntro } from '@/components/ui';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useNow } from '@/hooks/useNow';
+import type { CodeDelivery } from '@/types/api';
 import { formatDuration } from '@/utils/durations';
 
+import type { SentCode } from '../hooks/useCodeRequestForm';
 import { usePhoneCodeForm, type PhoneVerifier } from '../hooks/usePhoneCodeForm';
-import type { SentCode } from '../hooks/usePhoneNumberForm';
 import { CodeField } from './CodeField';
 
 interface PhoneCodeStepProps<Result> {
-  sentCode: SentCode;
+  sentCode: SentCode<CodeDelivery>;
   verifier: PhoneVerifier<Result>;
   resendButton: ReactNode;
   onBack: () => void;
@@ -26,7 +27,8 @@ export function PhoneCodeStep<Result>({
 }: PhoneCodeStepProps<Result>): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isSubmitting } = usePhoneCodeForm(sentCode.phone, verifier);
-  const remainingMs = sentCode.expiresAt - useNow().getTime();
+  const elapsedMs = Math.max(useNow().getTime() - sentCode.sentAt, 0);
+  const remainingMs = sentCode.expiresInSeconds * 1000 - elapsedMs;
   useAndroidBack(onBack);
 
   return (

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, DetailScreen, EmptyState, FormTextField, ScreenIntro } from '@/components/ui';
 import { useServerConfig } from '@/hooks/useServerConfig';
+import { requestPhoneCode } from '@/services/auth';
+import { getDeviceCountry } from '@/utils/locale';
 
+import { useCodeRequestForm } from '../hooks/useCodeRequestForm';
 import type { PhoneVerifier } from '../hooks/usePhoneCodeForm';
-import { usePhoneNumberForm } from '../hooks/usePhoneNumberForm';
+import { phoneNumberSchema } from '../schemas';
 import { CountryField } from './CountryField';
 import { PhoneCodeStep } from './PhoneCodeStep';
 import { ResendButton } from './ResendButton';
@@ -17,6 +20,8 @@ interface PhoneVerificationFlowProps<Result> extends PhoneVerifier<Result> {
   onCancel: () => void;
 }
 
+const DEFAULT_COUNTRY = 'GB';
+
 /** Asks for a phone number, and then for the code that was sent to it. */
 export function PhoneVerificationFlow<Result>({
   subtitle,
@@ -24,7 +29,11 @@ export function PhoneVerificationFlow<Result>({
   ...verifier
 }: PhoneVerificationFlowProps<Result>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, sentCode, editNumber } = usePhoneNumberForm();
+  const { form, submit, isSubmitting, sentCode, editNumber } = useCodeRequestForm({
+    schema: phoneNumberSchema,
+    defaultValues: { country: getDeviceCountry() ?? DEFAULT_COUNTRY, phone: '' },
+    requestCode: requestPhoneCode,
+  });
 
   if (useServerConfig()?.sms === false) {
     return (
@@ -41,7 +50,7 @@ export function PhoneVerificationFlow<Result>({
   if (sentCode) {
     return (
       <PhoneCodeStep
-        key={sentCode.expiresAt}
+        key={sentCode.sentAt}
         sentCode={sentCode}
         verifier={verifier}
         onBack={editNumber}

@@ -40,7 +40,7 @@ export function AvatarPicker({
             <Image source={localUri} alt="" style={[StyleSheet.absoluteFill, styles.preview]} />
           ) : null}
           <View style={styles.cameraBadge}>
-            <Icon icon={Camera} size={18} color="onAccent" />
+            <Icon icon={Camera} size={16} color="onAccent" />
           </View>
         </View>
         <Text variant="bodyStrong" color="accent">
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
   preview: { borderRadius: radii.full },
   cameraBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: 0,
+    right: -spacing.sm,
+    bottom: -spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.full,
     borderWidth: 3,

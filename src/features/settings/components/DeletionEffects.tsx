@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Button, ListRow, RowGroup, SectionHeading } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import type { DeletionEffect, DeletionPreview } from '@/types/api';
-import { formatDate } from '@/utils/dates';
+import { formatShortDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -53,7 +53,7 @@ export function DeletionEffects({ preview }: { preview: DeletionPreview }): Reac
           <ListRow
             key={effect.bookingId}
             icon={CalendarX}
-            label={joinDetails([effect.job.title, formatDate(effect.job.date)])}
+            label={joinDetails([effect.job.title, formatShortDate(effect.job.date)])}
             description={describeBookingEffect(effect)}
           />
         ))}

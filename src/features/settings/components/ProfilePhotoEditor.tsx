@@ -30,7 +30,7 @@ export function ProfilePhotoEditor(): ReactElement {
     <>
       <AvatarPicker
         user={user}
-        size={96}
+        size={104}
         localUri={upload.isPending || updateUser.isPending ? pickedPhoto?.uri : undefined}
         onPick={upload.mutate}
         onRemove={() => removePhoto.mutate()}
