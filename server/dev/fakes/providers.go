@@ -1,3 +1,4 @@
+// Package fakes replaces the external systems in the dev server and in tests.
 package fakes
 
 import (

@@ -43,7 +43,7 @@ func checkContract(request *http.Request, response *Response) error {
 		return nil
 	}
 	declared := operation.Responses.Status(response.StatusCode)
-	if response.StatusCode >= http.StatusBadRequest {
+	if declared == nil && response.StatusCode >= http.StatusBadRequest {
 		declared = operation.Responses.Default()
 	}
 	if declared == nil {

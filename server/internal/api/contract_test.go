@@ -103,6 +103,9 @@ func listSchemaRules(schema *openapi3.Schema) (rules []string) {
 			rules = append(rules, rule)
 		}
 	}
+	for _, base := range schema.AllOf {
+		rules = append(rules, listSchemaRules(base.Value)...)
+	}
 	if schema.Items != nil {
 		rules = append(rules, listSchemaRules(schema.Items.Value)...)
 	}

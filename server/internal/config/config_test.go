@@ -2,7 +2,6 @@ package config_test
 
 import (
 	"os"
-	"regexp"
 	"testing"
 
 	"github.com/caarlos0/env/v11"
@@ -49,6 +48,6 @@ func TestExampleFileDocumentsEveryVariable(t *testing.T) {
 	require.NoError(t, err)
 
 	for _, variable := range variables {
-		require.Regexp(t, regexp.MustCompile(`(?m)^(# )?`+variable.Key+`=`), string(example))
+		require.Regexp(t, `(?m)^(# )?`+variable.Key+`=`, string(example))
 	}
 }

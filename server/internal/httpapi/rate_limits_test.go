@@ -32,6 +32,14 @@ func TestSignInLimitEndsAfterRetryAfter(t *testing.T) {
 	server.TryLogIn(user.Email, servertest.Password).RequireSuccess()
 }
 
+func TestEveryCodeVerificationSharesSignInLimit(t *testing.T) {
+	user := servertest.New(t, withOneSignInPerMinute).SignUp()
+
+	user.Request(http.MethodPost, "/auth/code/verify", nil).RequireRateLimited(time.Minute)
+	user.Request(http.MethodPost, "/auth/password-reset/confirm", nil).RequireRateLimited(time.Minute)
+	user.Request(http.MethodPut, "/me/phone", nil).RequireRateLimited(time.Minute)
+}
+
 func TestForwardedAddressFromUntrustedPeerIsIgnored(t *testing.T) {
 	server := servertest.New(t, withOneSignInPerMinute)
 	trySignUpFrom(server, "203.0.113.1").RequireSuccess()

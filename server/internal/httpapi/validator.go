@@ -40,7 +40,7 @@ func newRequestValidator() (*requestValidator, error) {
 }
 
 func isEnumMember(field validator.FieldLevel) bool {
-	enum, ok := field.Field().Interface().(interface{ Valid() bool })
+	enum, ok := reflect.TypeAssert[interface{ Valid() bool }](field.Field())
 	return ok && enum.Valid()
 }
 
