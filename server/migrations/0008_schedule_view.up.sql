@@ -28,7 +28,8 @@ CREATE VIEW schedule_entries AS
                 ELSE 'withdrawn'
             END
         FROM applications
-        JOIN jobs ON jobs.id = applications.job_id
+        -- OFFSET 0 forces a primary key lookup. A plain join scans every job for a long history.
+        CROSS JOIN LATERAL (SELECT * FROM jobs WHERE jobs.id = applications.job_id OFFSET 0) AS jobs
         -- A candidate whom the booker declined has an application row but never took part.
         WHERE applications.initiated_by = 'performer' OR EXISTS (
             SELECT FROM offers WHERE offers.performer_id = applications.performer_id AND offers.job_id = applications.job_id

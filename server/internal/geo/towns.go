@@ -45,14 +45,35 @@ var loadTowns = sync.OnceValue(func() []*Town {
 	return towns
 })
 
-// FindNearestTown returns the town nearest to a position, and the most populous one of a tie.
-// Callers pass unrounded coordinates, so that a town's own coordinates return that town.
+// FindNearestTown returns the town of a position. A town's own coordinates return that town, and its
+// rounded coordinates return the largest town that shares them, so that a stored position in Berlin
+// does not resolve to a district. Any other position returns the nearest town.
 func FindNearestTown(lat, lng float64) Town {
-	towns := loadTowns()
-	startIndex, _ := slices.BinarySearchFunc(towns, lat, func(town *Town, lat float64) int {
+	nearest := findTownByDistance(lat, lng)
+	if nearest.Lat == lat && nearest.Lng == lng {
+		return *nearest
+	}
+	var largest *Town
+	for _, town := range loadTowns()[findLatIndex(lat-0.01):findLatIndex(lat+0.01)] {
+		isRoundedPosition := RoundCoordinate(town.Lat) == lat && RoundCoordinate(town.Lng) == lng
+		if isRoundedPosition && (largest == nil || town.population > largest.population) {
+			largest = town
+		}
+	}
+	return *cmp.Or(largest, nearest)
+}
+
+// findLatIndex returns the index of the first town at or north of lat.
+func findLatIndex(lat float64) int {
+	index, _ := slices.BinarySearchFunc(loadTowns(), lat, func(town *Town, lat float64) int {
 		return cmp.Compare(town.Lat, lat)
 	})
+	return index
+}
 
+// findTownByDistance scans outwards from lat. The largest town wins a tie.
+func findTownByDistance(lat, lng float64) *Town {
+	towns, startIndex := loadTowns(), findLatIndex(lat)
 	nearest, nearestKm := towns[0], math.Inf(1)
 	// compareTown returns false once the latitude difference alone exceeds nearestKm.
 	compareTown := func(index int) bool {
@@ -72,7 +93,7 @@ func FindNearestTown(lat, lng float64) Town {
 	for offset := 0; ; offset++ {
 		hasNorth, hasSouth := compareTown(startIndex+offset), compareTown(startIndex-offset-1)
 		if !hasNorth && !hasSouth {
-			return *nearest
+			return nearest
 		}
 	}
 }

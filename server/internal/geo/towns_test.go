@@ -24,6 +24,12 @@ func TestFindNearestTownPrefersLargerTownAtSameCoordinates(t *testing.T) {
 	require.Equal(t, "Hamilton", FindNearestTown(suburb.Lat, suburb.Lng).Name)
 }
 
+func TestFindNearestTownReturnsCityAtItsRoundedCoordinates(t *testing.T) {
+	city := SearchTowns("Berlin", "DE", 1)[0]
+
+	require.Equal(t, city, FindNearestTown(RoundCoordinate(city.Lat), RoundCoordinate(city.Lng)))
+}
+
 func TestFindNearestTownAgreesWithFullScan(t *testing.T) {
 	positions := [][2]float64{{53.9, -1.7}, {90, 0}, {-90, 0}, {-16.4, -179.9}, {0, -30}, {30.3, -97.7}}
 	for _, position := range positions {

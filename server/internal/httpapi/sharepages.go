@@ -2,7 +2,10 @@ package httpapi
 
 import (
 	"context"
+	"fmt"
 	"net/http"
+
+	"github.com/google/uuid"
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/sharepage"
@@ -22,11 +25,20 @@ func (r sharePageResponse) VisitGetProfileSharePageResponse(w http.ResponseWrite
 }
 
 func (h *handler) GetJobSharePage(ctx context.Context, request api.GetJobSharePageRequestObject) (api.GetJobSharePageResponseObject, error) {
-	page, err := sharepage.GetJobPage(ctx, h.database, request.ID)
+	page, err := sharepage.GetJobPage(ctx, h.database, parseSharedID(fmt.Sprint(request.ID)))
 	return sharePageResponse{page: page}, err
 }
 
 func (h *handler) GetProfileSharePage(ctx context.Context, request api.GetProfileSharePageRequestObject) (api.GetProfileSharePageResponseObject, error) {
-	page, err := sharepage.GetProfilePage(ctx, h.database, request.ID)
+	page, err := sharepage.GetProfilePage(ctx, h.database, parseSharedID(fmt.Sprint(request.ID)))
 	return sharePageResponse{page: page}, err
+}
+
+// parseSharedID maps a malformed id, as in a truncated link, to one that matches nothing.
+func parseSharedID(value string) uuid.UUID {
+	id, err := uuid.Parse(value)
+	if err != nil {
+		return uuid.Nil
+	}
+	return id
 }

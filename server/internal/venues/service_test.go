@@ -76,12 +76,12 @@ func TestMovingVenueChangesZoneAndCurrency(t *testing.T) {
 
 func TestUpdateVenueKeepsTownOfRoundedCoordinates(t *testing.T) {
 	owner, request := servertest.New(t).SignUp(), servertest.NewVenueRequest()
-	// Once rounded, the coordinates of Zürich are nearer to one of its districts.
-	request.Lat, request.Lng = 47.367, 8.55
+	// Once rounded, the coordinates of Mitte equal those of Berlin.
+	request.Lat, request.Lng = 52.52, 13.405
 	venue := owner.PostVenue(request)
 	request.Lat, request.Lng = venue.Lat, venue.Lng
 
-	require.Equal(t, "Zürich", owner.UpdateVenue(request).Town)
+	require.Equal(t, "Mitte", owner.UpdateVenue(request).Town)
 }
 
 func TestDeleteVenueRemovesIt(t *testing.T) {
