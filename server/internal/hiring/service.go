@@ -17,6 +17,7 @@ import (
 	"understudy/server/internal/jobs"
 	"understudy/server/internal/payments"
 	"understudy/server/internal/postgres"
+	"understudy/server/internal/profiles"
 	"understudy/server/internal/realtime"
 )
 
@@ -58,16 +59,10 @@ func runJobCommand(ctx context.Context, tx *postgres.Tx, jobID uuid.UUID, comman
 // lockParties locks the caller and otherIDs, and returns the caller's row. It refuses a caller
 // who was deleted or suspended after the request was authenticated.
 func lockParties(ctx context.Context, tx *postgres.Tx, callerID uuid.UUID, otherIDs ...uuid.UUID) (db.User, error) {
-	users, err := tx.LockUsers(ctx, append([]uuid.UUID{callerID}, otherIDs...))
-	if err != nil {
+	if _, err := tx.LockUsers(ctx, append([]uuid.UUID{callerID}, otherIDs...)); err != nil {
 		return db.User{}, fmt.Errorf("lock users: %w", err)
 	}
-	for _, user := range users {
-		if user.ID == callerID && user.DeletedAt == nil && user.SuspendedAt == nil {
-			return user, nil
-		}
-	}
-	return db.User{}, apperror.ErrUnauthenticated
+	return profiles.LockActiveUser(ctx, tx, callerID)
 }
 
 // getOwnJob returns a job to its booker, and 404 to anyone else.

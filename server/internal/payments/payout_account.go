@@ -36,12 +36,8 @@ func (s *Service) SetPayoutAccount(ctx context.Context, userID uuid.UUID, body a
 		return api.User{}, err
 	}
 	return postgres.RunTxValue(ctx, s.database, func(tx *postgres.Tx) (api.User, error) {
-		user, err := tx.LockUser(ctx, userID)
-		if err != nil {
-			return api.User{}, fmt.Errorf("lock user %s: %w", userID, err)
-		}
-		if user.DeletedAt != nil {
-			return api.User{}, apperror.ErrUnauthenticated
+		if _, err := profiles.LockActiveUser(ctx, tx, userID); err != nil {
+			return api.User{}, err
 		}
 		lastFour := request.AccountNumber[len(request.AccountNumber)-4:]
 		if err := tx.SetPayoutAccount(ctx, db.SetPayoutAccountParams{ID: userID, AccountID: accountID, LastFour: lastFour}); err != nil {
