@@ -39,13 +39,19 @@ WHERE applications.job_id = @job_id AND applications.decline_reason = 'job_fille
 
 -- name: ListJobApplications :many
 -- Leaves out blocked, deleted and suspended performers, and those who never applied and hold no offer.
-SELECT sqlc.embed(applications),
+SELECT sqlc.embed(applications), offers.status AS latest_offer_status,
     coalesce(job_performers.has_overlapping_booking, false)::boolean AS has_overlapping_booking,
     EXISTS (
         SELECT FROM favorites WHERE favorites.user_id = @booker_id AND favorites.performer_id = applications.performer_id
     ) AS is_favorite
 FROM applications
 LEFT JOIN job_performers ON job_performers.job_id = applications.job_id AND job_performers.performer_id = applications.performer_id
+LEFT JOIN offers ON offers.id = (
+    SELECT latest.id FROM offers AS latest
+    WHERE latest.performer_id = applications.performer_id AND latest.job_id = applications.job_id
+    ORDER BY latest.created_at DESC
+    LIMIT 1
+)
 WHERE applications.job_id = @job_id
     AND (
         applications.status IN ('offered', 'accepted')

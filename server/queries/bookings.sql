@@ -32,22 +32,26 @@ UPDATE bookings SET next_reminder_at = @next_reminder_at WHERE id = @id;
 
 -- name: ListUserBookings :many
 -- Each branch reads one page from its own index.
-(
-    SELECT * FROM bookings AS booked
-    WHERE booked.booker_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR booked.status = sqlc.narg(status))
-        AND (booked.starts_at, booked.id) < (@after_time::timestamptz, @after_id::uuid)
-    ORDER BY booked.starts_at DESC, booked.id DESC
-    LIMIT @row_limit
+SELECT sqlc.embed(bookings), jobs.version AS job_version FROM bookings
+JOIN jobs ON jobs.id = bookings.job_id
+WHERE bookings.id IN (
+    (
+        SELECT booked.id FROM bookings AS booked
+        WHERE booked.booker_id = @user_id AND booked.status = coalesce(sqlc.narg(status)::booking_status, booked.status)
+            AND (booked.starts_at, booked.id) < (@after_time::timestamptz, @after_id::uuid)
+        ORDER BY booked.starts_at DESC, booked.id DESC
+        LIMIT @row_limit
+    )
+    UNION ALL
+    (
+        SELECT performed.id FROM bookings AS performed
+        WHERE performed.performer_id = @user_id AND performed.status = coalesce(sqlc.narg(status)::booking_status, performed.status)
+            AND (performed.starts_at, performed.id) < (@after_time::timestamptz, @after_id::uuid)
+        ORDER BY performed.starts_at DESC, performed.id DESC
+        LIMIT @row_limit
+    )
 )
-UNION ALL
-(
-    SELECT * FROM bookings AS performed
-    WHERE performed.performer_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR performed.status = sqlc.narg(status))
-        AND (performed.starts_at, performed.id) < (@after_time::timestamptz, @after_id::uuid)
-    ORDER BY performed.starts_at DESC, performed.id DESC
-    LIMIT @row_limit
-)
-ORDER BY starts_at DESC, id DESC
+ORDER BY bookings.starts_at DESC, bookings.id DESC
 LIMIT @row_limit;
 
 -- name: ListConfirmedUserBookings :many

@@ -43,6 +43,7 @@ func (s *Service) ListApplications(ctx context.Context, bookerID, jobID uuid.UUI
 	}
 	items := convert.Slice(rows, func(row db.ListJobApplicationsRow) api.Application {
 		item := toApplication(row.Application, performers[row.Application.PerformerID], row.IsFavorite)
+		item.LatestOfferStatus = convert.StringPointer[api.OfferStatus](row.LatestOfferStatus)
 		if checkJobAcceptsOffer(job, now) == nil && jobmodel.IsActiveApplication(row.Application) && !row.HasOverlappingBooking {
 			item.AllowedActions = append(item.AllowedActions, api.ApplicationActionOffer)
 		}

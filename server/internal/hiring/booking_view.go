@@ -21,7 +21,7 @@ func (s *Service) ListBookings(ctx context.Context, userID uuid.UUID, params api
 	if err != nil {
 		return api.BookingSummaryPage{}, err
 	}
-	bookings, err := s.database.ListUserBookings(ctx, db.ListUserBookingsParams{
+	rows, err := s.database.ListUserBookings(ctx, db.ListUserBookingsParams{
 		UserID:    userID,
 		Status:    convert.StringPointer[db.BookingStatus](params.Status),
 		AfterTime: page.After.Time,
@@ -31,10 +31,10 @@ func (s *Service) ListBookings(ctx context.Context, userID uuid.UUID, params api
 	if err != nil {
 		return api.BookingSummaryPage{}, fmt.Errorf("list bookings of user %s: %w", userID, err)
 	}
-	bookings, nextCursor := postgres.TrimPage(page, bookings, func(booking db.Booking) postgres.TimeKey {
-		return postgres.TimeKey{Time: booking.StartsAt, ID: booking.ID}
+	rows, nextCursor := postgres.TrimPage(page, rows, func(row db.ListUserBookingsRow) postgres.TimeKey {
+		return postgres.TimeKey{Time: row.Booking.StartsAt, ID: row.Booking.ID}
 	})
-	return api.BookingSummaryPage{Items: convert.Slice(bookings, toBookingSummary), NextCursor: nextCursor}, nil
+	return api.BookingSummaryPage{Items: convert.Slice(rows, toBookingSummary), NextCursor: nextCursor}, nil
 }
 
 // GetBooking returns a booking to one of its two parties.
@@ -51,6 +51,7 @@ func (s *Service) GetBooking(ctx context.Context, userID, bookingID uuid.UUID) (
 	if response.Job, err = s.jobs.GetJob(ctx, userID, response.JobID); err != nil {
 		return api.Booking{}, err
 	}
+	response.JobVersion = response.Job.Version
 	if response.Performer, err = profiles.LoadSummary(ctx, s.database.Queries, state.now, response.PerformerID); err != nil {
 		return api.Booking{}, err
 	}
@@ -73,10 +74,12 @@ func (s *Service) getSharedPhone(ctx context.Context, viewerID, ownerID uuid.UUI
 	return owner.Phone, nil
 }
 
-func toBookingSummary(booking db.Booking) api.BookingSummary {
+func toBookingSummary(row db.ListUserBookingsRow) api.BookingSummary {
+	booking := row.Booking
 	return api.BookingSummary{
 		ID:          booking.ID,
 		JobID:       booking.JobID,
+		JobVersion:  row.JobVersion,
 		BookerID:    booking.BookerID,
 		PerformerID: booking.PerformerID,
 		FeeMinor:    booking.FeeMinor,

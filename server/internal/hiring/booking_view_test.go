@@ -1,6 +1,7 @@
 package hiring_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -72,4 +73,14 @@ func TestListBookingsFiltersByStatus(t *testing.T) {
 	bookingIDs, _ := listBookings(cancelled.Booker, api.ListBookingsParams{Status: new(api.BookingStatusConfirmed)})
 
 	require.Equal(t, []uuid.UUID{confirmed.ID}, bookingIDs)
+}
+
+func TestBookingCarriesTheCurrentJobVersion(t *testing.T) {
+	booking := servertest.New(t).CreateBooking(defaultJob)
+
+	job := booking.Booker.EditJob(booking.JobID, func(request *api.JobRequest) { request.Notes = new("Use the side door.") })
+
+	page := servertest.Decode[api.BookingSummaryPage](booking.Performer.Request(http.MethodGet, "/bookings", nil))
+	require.Equal(t, job.Version, page.Items[0].JobVersion)
+	require.Equal(t, job.Version, booking.Performer.GetBooking(booking.ID).JobVersion)
 }

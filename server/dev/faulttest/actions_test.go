@@ -1,0 +1,138 @@
+package faulttest
+
+import (
+	"net/http"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"pgregory.net/rapid"
+
+	"understudy/server/dev/servertest"
+	"understudy/server/internal/api"
+)
+
+func (m *stateMachine) PostJob(t *rapid.T) {
+	m.postJob(t)
+}
+
+func (m *stateMachine) OfferNewJob(t *rapid.T) {
+	m.postJob(t)
+	m.CreateOffer(t)
+}
+
+func (m *stateMachine) ChangeApplication(t *rapid.T) {
+	application, booker, performer := m.drawTarget(t, "applications", "true")
+	applyAgain := func(uuid.UUID) *servertest.Response { return performer.TryApply(application.JobID) }
+	sendAnyRequest(t, application.ID, applyAgain, performer.TryWithdrawApplication, booker.TryDeclineApplication)
+}
+
+func (m *stateMachine) CreateOffer(t *rapid.T) {
+	application, booker, performer := m.drawTarget(t, "applications", "target.status = 'applied' AND jobs.status = 'open'")
+	queuedIDs := []uuid.UUID{}
+	for _, user := range m.users {
+		if user != booker && user != performer && rapid.Bool().Draw(t, "isQueued") {
+			queuedIDs = append(queuedIDs, user.ID)
+		}
+	}
+	response := booker.TryCreateOffer(application.JobID, performer.ID, servertest.WithQueue(queuedIDs...))
+	requireNoServerError(t, response)
+	if isPaid := rapid.IntRange(0, 4).Draw(t, "payment") < 4; isPaid && response.StatusCode == http.StatusCreated {
+		requireNoServerError(t, booker.TryPayOffer(servertest.Decode[api.Offer](response).ID))
+	}
+}
+
+func (m *stateMachine) AcceptOffer(t *rapid.T) {
+	offer, booker, performer := m.drawTarget(t, "offers", "target.status = 'pending'")
+	requireNoServerError(t, booker.TryPayOffer(offer.ID))
+	requireNoServerError(t, performer.TryAcceptOffer(offer.ID))
+}
+
+func (m *stateMachine) ChangeOffer(t *rapid.T) {
+	offer, booker, performer := m.drawTarget(t, "offers", "true")
+	sendAnyRequest(t, offer.ID, performer.TryDeclineOffer, booker.TryCancelOffer, performer.TryAcceptOffer, booker.TryPayOffer)
+}
+
+func (m *stateMachine) BookNewJob(t *rapid.T) {
+	m.OfferNewJob(t)
+	m.AcceptOffer(t)
+}
+
+func (m *stateMachine) CancelJob(t *rapid.T) {
+	application, booker, _ := m.drawTarget(t, "applications", "true")
+	settlement := rapid.SampledFrom([]api.SettlementType{api.SettlementTypeRelease, api.SettlementTypeRefund}).Draw(t, "settlement")
+	requireNoServerError(t, booker.TryCancelJob(application.JobID, &settlement))
+}
+
+func (m *stateMachine) ChangeBooking(t *rapid.T) {
+	booking, booker, performer := m.drawTarget(t, "bookings", "true")
+	rateBooking := func(id uuid.UUID) *servertest.Response { return booker.TryRateBooking(id, 4) }
+	sendAnyRequest(t, booking.ID, performer.TryCancelBooking, performer.TryMarkEnRoute, rateBooking)
+}
+
+func (m *stateMachine) DisputeBooking(t *rapid.T) {
+	booking, booker, _ := m.drawTarget(t, "bookings", "target.status = 'confirmed'")
+	m.advanceClock(max(0, booking.StartsAt.Sub(m.server.Clock.Now())))
+	requireNoServerError(t, booker.TryOpenDispute(booking.ID, ""))
+}
+
+func (m *stateMachine) ChangeDispute(t *rapid.T) {
+	booking, booker, performer := m.drawTarget(t, "bookings", "target.id IN (SELECT booking_id FROM disputes)")
+	contestDispute := func(id uuid.UUID) *servertest.Response { return performer.TryContestDispute(id, "I was there.") }
+	sendAnyRequest(t, booking.ID, contestDispute, performer.TryConcedeDispute, booker.TryWithdrawDispute)
+}
+
+func (m *stateMachine) SetPayoutAccount(t *rapid.T) {
+	requireNoServerError(t, m.drawUser(t, "user").TrySetPayoutAccount())
+}
+
+func (m *stateMachine) SetBlock(t *rapid.T) {
+	blocker, blocked := m.drawUser(t, "blocker"), m.drawUser(t, "blocked")
+	requireNoServerError(t, blocker.TryBlockUser(blocked.ID))
+	if rapid.Bool().Draw(t, "isUnblocked") {
+		blocker.UnblockUser(blocked.ID)
+	}
+}
+
+// ReplaceUser deletes an account and signs up another.
+func (m *stateMachine) ReplaceUser(t *rapid.T) {
+	index := slices.Index(m.users, m.drawUser(t, "user"))
+	m.users[index].DeleteAccount()
+	m.users[index] = m.signUp(t)
+}
+
+func (m *stateMachine) MoveClock(t *rapid.T) {
+	m.advanceClock(rapid.SampledFrom(clockJumps).Draw(t, "duration"))
+	if rapid.Bool().Draw(t, "runsSweeps") {
+		m.server.AdvanceClock(0)
+	}
+}
+
+func (m *stateMachine) InjectProviderFault(t *rapid.T) {
+	m.server.Payments.SetNextOutcome(rapid.SampledFrom(operationTypes).Draw(t, "operation"), rapid.SampledFrom(providerFaults).Draw(t, "fault"), "")
+}
+
+func (m *stateMachine) DrainTasks(*rapid.T) {
+	m.server.DrainTasks()
+}
+
+// postJob posts a job for which everyone else applies.
+func (m *stateMachine) postJob(t *rapid.T) {
+	m.jobCount++
+	request := m.server.NewJobRequest(servertest.JobOptions{
+		StartOffset: rapid.SampledFrom(startOffsets).Draw(t, "startOffset"),
+		FeeMinor:    10000 + m.jobCount,
+	})
+	requireNoServerError(t, m.drawUser(t, "booker").TryPostJob(request))
+	for _, user := range m.users {
+		requireNoServerError(t, user.TryApply(request.ID))
+	}
+}
+
+// advanceClock runs no sweep. It uses each session, which would otherwise expire after 30 days.
+func (m *stateMachine) advanceClock(duration time.Duration) {
+	m.server.Clock.Advance(duration)
+	for _, user := range m.users {
+		user.GetMe()
+	}
+}
