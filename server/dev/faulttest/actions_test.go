@@ -1,8 +1,6 @@
 package faulttest
 
 import (
-	"net/http"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,8 +15,13 @@ func (m *stateMachine) PostJob(t *rapid.T) {
 }
 
 func (m *stateMachine) OfferNewJob(t *rapid.T) {
-	m.postJob(t)
-	m.CreateOffer(t)
+	jobID, booker, performer := m.postJob(t)
+	m.sendOffer(t, jobID, booker, performer)
+}
+
+func (m *stateMachine) BookNewJob(t *rapid.T) {
+	jobID, booker, performer := m.postJob(t)
+	requireNoServerError(t, performer.TryAcceptOffer(m.sendOffer(t, jobID, booker, performer)))
 }
 
 func (m *stateMachine) ChangeApplication(t *rapid.T) {
@@ -29,17 +32,7 @@ func (m *stateMachine) ChangeApplication(t *rapid.T) {
 
 func (m *stateMachine) CreateOffer(t *rapid.T) {
 	application, booker, performer := m.drawTarget(t, "applications", "target.status = 'applied' AND jobs.status = 'open'")
-	queuedIDs := []uuid.UUID{}
-	for _, user := range m.users {
-		if user != booker && user != performer && rapid.Bool().Draw(t, "isQueued") {
-			queuedIDs = append(queuedIDs, user.ID)
-		}
-	}
-	response := booker.TryCreateOffer(application.JobID, performer.ID, servertest.WithQueue(queuedIDs...))
-	requireNoServerError(t, response)
-	if isPaid := rapid.IntRange(0, 4).Draw(t, "payment") < 4; isPaid && response.StatusCode == http.StatusCreated {
-		requireNoServerError(t, booker.TryPayOffer(servertest.Decode[api.Offer](response).ID))
-	}
+	m.sendOffer(t, application.JobID, booker, performer)
 }
 
 func (m *stateMachine) AcceptOffer(t *rapid.T) {
@@ -51,11 +44,6 @@ func (m *stateMachine) AcceptOffer(t *rapid.T) {
 func (m *stateMachine) ChangeOffer(t *rapid.T) {
 	offer, booker, performer := m.drawTarget(t, "offers", "true")
 	sendAnyRequest(t, offer.ID, performer.TryDeclineOffer, booker.TryCancelOffer, performer.TryAcceptOffer, booker.TryPayOffer)
-}
-
-func (m *stateMachine) BookNewJob(t *rapid.T) {
-	m.OfferNewJob(t)
-	m.AcceptOffer(t)
 }
 
 func (m *stateMachine) CancelJob(t *rapid.T) {
@@ -83,11 +71,11 @@ func (m *stateMachine) ChangeDispute(t *rapid.T) {
 }
 
 func (m *stateMachine) SetPayoutAccount(t *rapid.T) {
-	requireNoServerError(t, m.drawUser(t, "user").TrySetPayoutAccount())
+	requireNoServerError(t, m.users[drawIndex(t, m.users, "user")].TrySetPayoutAccount())
 }
 
 func (m *stateMachine) SetBlock(t *rapid.T) {
-	blocker, blocked := m.drawUser(t, "blocker"), m.drawUser(t, "blocked")
+	blocker, blocked := m.drawUserPair(t)
 	requireNoServerError(t, blocker.TryBlockUser(blocked.ID))
 	if rapid.Bool().Draw(t, "isUnblocked") {
 		blocker.UnblockUser(blocked.ID)
@@ -96,7 +84,7 @@ func (m *stateMachine) SetBlock(t *rapid.T) {
 
 // ReplaceUser deletes an account and signs up another.
 func (m *stateMachine) ReplaceUser(t *rapid.T) {
-	index := slices.Index(m.users, m.drawUser(t, "user"))
+	index := drawIndex(t, m.users, "user")
 	m.users[index].DeleteAccount()
 	m.users[index] = m.signUp(t)
 }
@@ -116,17 +104,36 @@ func (m *stateMachine) DrainTasks(*rapid.T) {
 	m.server.DrainTasks()
 }
 
-// postJob posts a job for which everyone else applies.
-func (m *stateMachine) postJob(t *rapid.T) {
+// postJob posts a job for which everyone else applies, and returns it with one of the applicants.
+func (m *stateMachine) postJob(t *rapid.T) (jobID uuid.UUID, booker, applicant *servertest.User) {
 	m.jobCount++
 	request := m.server.NewJobRequest(servertest.JobOptions{
 		StartOffset: rapid.SampledFrom(startOffsets).Draw(t, "startOffset"),
 		FeeMinor:    10000 + m.jobCount,
 	})
-	requireNoServerError(t, m.drawUser(t, "booker").TryPostJob(request))
+	booker, applicant = m.drawUserPair(t)
+	requireNoServerError(t, booker.TryPostJob(request))
 	for _, user := range m.users {
 		requireNoServerError(t, user.TryApply(request.ID))
 	}
+	return request.ID, booker, applicant
+}
+
+// sendOffer makes an offer with a random offer queue, and usually pays for it.
+func (m *stateMachine) sendOffer(t *rapid.T, jobID uuid.UUID, booker, performer *servertest.User) uuid.UUID {
+	offerID, queuedIDs := uuid.New(), []uuid.UUID{}
+	for _, user := range m.users {
+		if user != booker && user != performer && rapid.Bool().Draw(t, "isQueued") {
+			queuedIDs = append(queuedIDs, user.ID)
+		}
+	}
+	requireNoServerError(t, booker.TryCreateOffer(jobID, performer.ID, func(request *api.OfferRequest) {
+		request.ID, request.QueuedPerformerIds = offerID, &queuedIDs
+	}))
+	if rapid.SampledFrom([]bool{true, true, true, false}).Draw(t, "isPaid") {
+		requireNoServerError(t, booker.TryPayOffer(offerID))
+	}
+	return offerID
 }
 
 // advanceClock runs no sweep. It uses each session, which would otherwise expire after 30 days.

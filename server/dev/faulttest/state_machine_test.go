@@ -61,8 +61,9 @@ func (m *stateMachine) signUp(t *rapid.T) *servertest.User {
 	return user
 }
 
-func (m *stateMachine) drawUser(t *rapid.T, label string) *servertest.User {
-	return m.users[rapid.IntRange(0, userCount-1).Draw(t, label)]
+func (m *stateMachine) drawUserPair(t *rapid.T) (*servertest.User, *servertest.User) {
+	indexes := rapid.SliceOfNDistinct(rapid.IntRange(0, userCount-1), 2, 2, rapid.ID).Draw(t, "users")
+	return m.users[indexes[0]], m.users[indexes[1]]
 }
 
 // drawTarget skips the action if no row of table satisfies condition. Each job has its own fee, which
@@ -76,13 +77,18 @@ func (m *stateMachine) drawTarget(t *rapid.T, table, condition string) (target, 
 	if len(targets) == 0 {
 		t.Skip("no target")
 	}
-	drawn := targets[rapid.IntRange(0, len(targets)-1).Draw(t, table)]
+	drawn := targets[drawIndex(t, targets, table)]
 	return drawn, m.userByID[drawn.BookerID], m.userByID[drawn.PerformerID]
+}
+
+// drawIndex draws an index instead of an item, which keeps random ids out of rapid's report.
+func drawIndex[Item any](t *rapid.T, items []Item, label string) int {
+	return rapid.IntRange(0, len(items)-1).Draw(t, label)
 }
 
 // sendAnyRequest sends one of requests for id.
 func sendAnyRequest(t *rapid.T, id uuid.UUID, requests ...func(uuid.UUID) *servertest.Response) {
-	requireNoServerError(t, requests[rapid.IntRange(0, len(requests)-1).Draw(t, "request")](id))
+	requireNoServerError(t, requests[drawIndex(t, requests, "request")](id))
 }
 
 func requireNoServerError(t require.TestingT, response *servertest.Response) {

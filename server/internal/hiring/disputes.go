@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"understudy/server/internal/api"
-	"understudy/server/internal/apperror"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/mail"
@@ -53,9 +52,6 @@ func (s *Service) OpenDispute(ctx context.Context, bookerID, bookingID uuid.UUID
 // ContestDispute records the performer's response and asks the operator for a decision.
 func (s *Service) ContestDispute(ctx context.Context, performerID, bookingID uuid.UUID, request api.ContestDisputeRequest) (api.Booking, error) {
 	response := strings.TrimSpace(request.Response)
-	if response == "" {
-		return api.Booking{}, apperror.NewFieldError("response", api.FieldErrorCodeRequired, "must not be blank")
-	}
 	return s.runBookingCommand(ctx, performerID, bookingID, api.BookingActionContestDispute, func(tx *postgres.Tx, job db.Job, booking db.Booking) error {
 		deadline := tx.Now.Add(disputeDecisionTimeout)
 		if err := tx.SetDisputeContested(ctx, db.SetDisputeContestedParams{BookingID: bookingID, Response: response, DeadlineAt: deadline}); err != nil {

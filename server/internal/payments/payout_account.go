@@ -84,9 +84,6 @@ func newPayoutAccountRequest(userID uuid.UUID, body api.PayoutAccountRequest) (P
 		BankCode:       normalizeBankIdentifier(convert.ValueOrZero(body.BankCode)),
 	}
 	var fieldErrors apperror.FieldErrors
-	if request.AccountHolder == "" {
-		fieldErrors.Add("accountHolder", api.FieldErrorCodeRequired, "must not be blank")
-	}
 	if !accountNumberPattern.MatchString(request.AccountNumber) {
 		fieldErrors.Add("accountNumber", api.FieldErrorCodeInvalid, "must have 4 to 34 letters or digits")
 	}
