@@ -20,6 +20,8 @@ function createProject(platform) {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
+      // The entry that Metro resolves. Worklets do not work in the package's CommonJS build.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       // expo-router's testing library installs this mock, which the bottom sheet cannot run on.
       '^react-native-reanimated/mock$': '<rootDir>/test/jest/reanimated.ts',
     },
