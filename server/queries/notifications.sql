@@ -59,6 +59,12 @@ USING thread_members
 WHERE thread_members.user_id = @user_id AND notifications.type = 'message_received'
     AND notifications.user_id = thread_members.peer_id AND notifications.ref_id = thread_members.thread_id;
 
+-- name: DeleteBookerJobChangeNotifications :exec
+DELETE FROM notifications
+USING jobs, applications
+WHERE jobs.booker_id = @booker_id AND applications.job_id = jobs.id AND notifications.type = 'job_changed'
+    AND notifications.user_id = applications.performer_id AND notifications.job_id = jobs.id;
+
 -- name: DeleteSessionPushTokens :exec
 DELETE FROM push_tokens WHERE session_id = @session_id;
 

@@ -34,7 +34,7 @@ type Frame struct {
 // DialSocket opens a socket without authenticating it.
 func (s *Server) DialSocket() *Socket {
 	s.T.Helper()
-	conn, _, err := websocket.Dial(s.T.Context(), s.URL+"/ws", nil) //nolint:bodyclose // Dial closes the body.
+	conn, _, err := websocket.Dial(s.T.Context(), s.URL+"/ws", nil)
 	require.NoError(s.T, err)
 	s.T.Cleanup(func() { _ = conn.CloseNow() })
 	return &Socket{conn: conn, t: s.T}

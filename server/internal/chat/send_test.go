@@ -177,7 +177,9 @@ func TestPhotoMessageHasURLAndDimensions(t *testing.T) {
 
 	message := application.Performer.SendPhoto(application.ThreadID, photo.ID)
 
-	require.Equal(t, photo, api.Photo{ID: photo.ID, URL: *message.ImageURL, Width: *message.ImageWidth, Height: *message.ImageHeight})
+	require.Equal(t, &photo.URL, message.ImageURL)
+	require.Equal(t, &photo.Width, message.ImageWidth)
+	require.Equal(t, &photo.Height, message.ImageHeight)
 }
 
 func TestSendMessageRejectsPhotoOfAnotherUser(t *testing.T) {

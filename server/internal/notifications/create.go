@@ -36,6 +36,9 @@ type Parameters struct {
 	Settlement db.SettlementType `json:"settlement,omitempty"`
 	Stars      int32             `json:"stars,omitempty"`
 	JobChange  *JobChange        `json:"jobChange,omitempty"`
+
+	// IsPaidLate marks an offer that its recipient may already have seen while it was unpaid.
+	IsPaidLate bool `json:"isPaidLate,omitempty"`
 }
 
 // Create adds input to the feed of each user in userIDs, publishes notification.new and enqueues
@@ -89,10 +92,14 @@ func MarkThreadRead(ctx context.Context, tx *postgres.Tx, userID, threadID uuid.
 	return tx.MarkThreadNotificationRead(ctx, db.MarkThreadNotificationReadParams{UserID: userID, ThreadID: threadID})
 }
 
-// EraseUserData deletes the feed of userID, and other users' notifications of userID's messages.
+// EraseUserData deletes the feed of userID. It also deletes other users' notifications of userID's
+// messages and job edits, since an edit stores venue names.
 func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	if err := tx.DeleteUserNotifications(ctx, userID); err != nil {
 		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
+	}
+	if err := tx.DeleteBookerJobChangeNotifications(ctx, userID); err != nil {
+		return fmt.Errorf("delete job_changed notifications of booker %s: %w", userID, err)
 	}
 	return tx.DeletePeerMessageNotifications(ctx, userID)
 }

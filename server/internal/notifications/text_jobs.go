@@ -26,7 +26,11 @@ func renderJobExpired(v *view) (string, string) {
 }
 
 func renderOfferReceived(v *view) (string, string) {
-	return v.actorName + " offered you " + v.formatAmount(), joinDetails(v.formatJob(), v.formatDeadline("reply by"))
+	detail := joinDetails(v.formatJob(), v.formatDeadline("reply by"))
+	if v.parameters.IsPaidLate {
+		return v.actorName + " has paid, so you can accept now", detail
+	}
+	return v.actorName + " offered you " + v.formatAmount(), detail
 }
 
 func renderOfferAccepted(v *view) (string, string) {

@@ -54,9 +54,9 @@ func isWhite(pixel color.Color) bool {
 func encodeJPEGHeader(t *testing.T, width, height uint16) []byte {
 	t.Helper()
 	content := servertest.EncodeJPEG(t, 8, 8)
-	frameHeader := content[bytes.Index(content, []byte{0xFF, 0xC0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(content, []byte{0xFF, 0xC0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return content
 }
 

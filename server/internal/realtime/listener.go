@@ -41,7 +41,7 @@ func (h *Hub) runListener(ctx context.Context, conn *pgx.Conn) {
 	for conn != nil {
 		err := h.forwardEvents(ctx, conn)
 		h.endAllSubscriptions()
-		conn.Close(ctx)
+		_ = conn.Close(ctx)
 		conn = h.reconnectListener(ctx, err)
 	}
 }
@@ -74,7 +74,7 @@ func (h *Hub) connectListener(ctx context.Context) (*pgx.Conn, error) {
 		return nil, fmt.Errorf("connect event listener: %w", err)
 	}
 	if _, err := conn.Exec(ctx, "LISTEN "+channelName); err != nil {
-		conn.Close(ctx)
+		_ = conn.Close(ctx)
 		return nil, fmt.Errorf("listen on channel %s: %w", channelName, err)
 	}
 	h.acceptSubscriptions()
