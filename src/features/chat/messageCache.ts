@@ -3,8 +3,9 @@ import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/
 import { queryKeys } from '@/constants/queryKeys';
 import { queryClient } from '@/lib/queryClient';
 import { listMessages } from '@/services/threads';
-import type { Message, MessagePage } from '@/types/api';
+import type { Message, MessagePage, Thread } from '@/types/api';
 
+const PREFETCHED_THREAD_COUNT = 10;
 const RETAINED_PAGE_COUNT = 2;
 
 type Cursor = string | null;
@@ -38,16 +39,32 @@ function insertMessage(message: Message): void {
   });
 }
 
-/** Adds a pushed message to its thread, and loads an uncached thread so that it opens offline. */
+function getNewestCachedSequence(threadId: string): number {
+  const data = queryClient.getQueryData<MessagePages>(queryKeys.messages.list(threadId));
+  return data?.pages[0]?.items[0]?.sequence ?? 0;
+}
+
+/** Adds a pushed message to its cached thread, and refetches the thread if any message is missing. */
 export async function addMessageToCache(message: Message): Promise<void> {
   const options = getMessagesQueryOptions(message.threadId);
   const state = queryClient.getQueryState(options.queryKey);
+  if (!state) return;
+  const hasGap = message.sequence > getNewestCachedSequence(message.threadId) + 1;
   insertMessage(message);
-  if (state?.data && state.fetchStatus === 'idle') return;
+  if (!hasGap && state.fetchStatus === 'idle') return;
 
   // This call joins a fetch in flight, whose response may predate the message and replaces the pages.
   await queryClient.prefetchInfiniteQuery(options);
   insertMessage(message);
+}
+
+/** Fetches the messages that the most recent of `threads` lack, so that they open offline. */
+export function prefetchMessages(threads: readonly Thread[]): void {
+  for (const { id, lastMessage } of threads.slice(0, PREFETCHED_THREAD_COUNT)) {
+    if (lastMessage && lastMessage.sequence > getNewestCachedSequence(id)) {
+      void queryClient.prefetchInfiniteQuery(getMessagesQueryOptions(id));
+    }
+  }
 }
 
 /** A refetch requests every cached page in sequence, so a closed thread keeps only its newest. */

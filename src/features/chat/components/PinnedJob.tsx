@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { scheduleStatusVisuals } from '@/features/schedule/scheduleStatus';
 import { useNow } from '@/hooks/useNow';
 import type { Thread } from '@/types/api';
 import { formatRelativeDay } from '@/utils/dates';
@@ -11,7 +13,7 @@ import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatTime, getZoneLabel } from '@/utils/times';
 
-import { getThreadBadge } from '../threadStatus';
+import { getThreadStatus } from '../threadStatus';
 
 function openJobScreen({ bookingId, offerId, jobId }: Thread): void {
   if (bookingId) router.navigate(`/bookings/${bookingId}`);
@@ -20,9 +22,14 @@ function openJobScreen({ bookingId, offerId, jobId }: Thread): void {
 }
 
 export function PinnedJob({ thread }: { thread: Thread }): ReactElement {
+  const { t } = useTranslation();
   const now = useNow();
   const { job, feeMinor } = thread;
-  const badge = getThreadBadge(thread);
+  const status = getThreadStatus(thread);
+  const badge =
+    status === 'filled'
+      ? { label: t('chat.filled') }
+      : { label: t(`schedule.statuses.${status}`), tone: scheduleStatusVisuals[status].tone };
   const start = [formatRelativeDay(job.date, now), formatTime(job.startTime), getZoneLabel(job)];
   const detail = joinDetails([
     start.filter(Boolean).join(' '),

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { flattenPages, type PagedQuery } from '@/hooks/usePagedQuery';
 import type { Message } from '@/types/api';
 
 import { getMessagesQueryOptions, trimMessageCache } from '../messageCache';
@@ -12,6 +12,6 @@ export function useMessages(threadId: string): PagedQuery<Message> {
 
   return useInfiniteQuery({
     ...getMessagesQueryOptions(threadId),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages<Message>,
   });
 }
