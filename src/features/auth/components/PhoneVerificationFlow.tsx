@@ -29,7 +29,7 @@ export function PhoneVerificationFlow<Result>({
   ...verifier
 }: PhoneVerificationFlowProps<Result>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting, sentCode, editNumber } = useCodeRequestForm({
+  const { form, submit, isSubmitting, sentCode, editRecipient } = useCodeRequestForm({
     schema: phoneNumberSchema,
     defaultValues: { country: getDeviceCountry() ?? DEFAULT_COUNTRY, phone: '' },
     requestCode: requestPhoneCode,
@@ -53,7 +53,7 @@ export function PhoneVerificationFlow<Result>({
         key={sentCode.sentAt}
         sentCode={sentCode}
         verifier={verifier}
-        onBack={editNumber}
+        onBack={editRecipient}
         resendButton={
           <ResendButton availableAt={sentCode.resendAt} isBusy={isSubmitting} onPress={submit} />
         }
