@@ -695,7 +695,12 @@ paths:
       tags: [Jobs]
       summary: Render the page behind a job's share link
       security: []
-      parameters: [{ $ref: '#/components/parameters/idPath' }]
+      parameters:
+        - name: id
+          in: path
+          required: true
+          description: A truncated or malformed id renders the not-found page.
+          schema: { type: string }
       responses:
         '200':
           description: OK
@@ -715,7 +720,12 @@ paths:
       tags: [Jobs]
       summary: Render the page behind a profile's share link
       security: []
-      parameters: [{ $ref: '#/components/parameters/idPath' }]
+      parameters:
+        - name: id
+          in: path
+          required: true
+          description: A truncated or malformed id renders the not-found page.
+          schema: { type: string }
       responses:
         '200':
           description: OK
