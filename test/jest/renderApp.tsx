@@ -13,7 +13,7 @@ import { endSession } from '@/stores/sessionStore';
 
 import { fakeBillingService } from '../../dev/fakes/billingService';
 import { startDevServer } from '../devServer';
-import { setTestApiUrl } from '../fixtures';
+import { setTestApiUrl, waitUntil } from '../fixtures';
 import { createTestDevice } from './device';
 import { setNetworkCondition, startNetworkProxy } from './network';
 
@@ -54,6 +54,15 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
+/** The persister throttles its writes, so a save can return before the cache is stored. */
+async function flushQueryCache() {
+  const saveTimeMs = Date.now();
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+  await waitUntil(
+    async () => ((await persistOptions.persister.restoreClient())?.timestamp ?? 0) >= saveTimeMs,
+  );
+}
+
 /** Launches the whole app at `path`, signed in as `account` if one is given. */
 export async function renderApp({
   account,
@@ -79,7 +88,7 @@ export async function renderApp({
   /** Closes the app, drops the in-memory query cache and launches the app on the same device. */
   async function restartApp(restartPath = '/') {
     screen.unmount();
-    await persistQueryClientSave({ queryClient, ...persistOptions });
+    await flushQueryCache();
     queryClient.clear();
     await renderApp({ path: restartPath, device, dependencies });
   }

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BookingSync } from '@/features/bookings/components/BookingSync';
+import { ThreadSync } from '@/features/chat/components/ThreadSync';
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
 import { useRealtime } from '@/features/realtime/hooks/useRealtime';
 
@@ -14,6 +15,7 @@ export function SignedInStack(): ReactElement {
     <BottomSheetModalProvider>
       <Stack screenOptions={{ headerShown: false }} />
       <BookingSync />
+      <ThreadSync />
     </BottomSheetModalProvider>
   );
 }
