@@ -24,10 +24,14 @@ SET venue_id = @venue_id, venue_name = @venue_name, address = @address, access_n
     dress_code = @dress_code, version = jobs.version + 1
 WHERE jobs.booker_id = @booker_id;
 
+-- name: ListBookerJobActs :many
+SELECT DISTINCT act_kind, skill FROM jobs WHERE booker_id = @booker_id;
+
 -- name: EraseBookerJobText :exec
 UPDATE jobs
-SET address = '', access_notes = '', payment_terms = '', bring = '', notes = '', dress_code = ''
-WHERE booker_id = @booker_id;
+SET title = @title, venue_name = 'Removed venue', address = '', access_notes = '',
+    payment_terms = '', bring = '', notes = '', dress_code = ''
+WHERE booker_id = @booker_id AND act_kind = @act_kind AND skill IS NOT DISTINCT FROM @skill;
 
 -- name: ListJobEditRecipients :many
 SELECT performer_id FROM applications WHERE job_id = @job_id AND status IN ('applied', 'offered', 'accepted');

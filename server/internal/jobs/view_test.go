@@ -145,3 +145,13 @@ func TestJobReportsUnavailableDate(t *testing.T) {
 
 	require.Equal(t, new(api.ScheduleConflictUnavailableDate), performer.GetJob(job.ID).ScheduleConflict)
 }
+
+func TestJobOfDeletedBookerIsNamedByItsAct(t *testing.T) {
+	application := servertest.New(t).CreateApplication(servertest.JobOptions{Skill: api.SkillMusicianDrums})
+	application.Booker.EditJob(application.JobID, func(r *api.JobRequest) { r.Title = new("Wedding of Sam and Alex") })
+
+	application.Booker.DeleteAccount()
+
+	job := application.Performer.GetJob(application.JobID)
+	require.Equal(t, []string{"Drums", "Removed venue"}, []string{job.Title, job.VenueSnapshot.Name})
+}

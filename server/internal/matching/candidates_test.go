@@ -34,9 +34,7 @@ func withSkills(skills ...api.Skill) func(*api.SignUpRequest) {
 	}
 }
 
-func withActKind(actKind api.ActKind) func(*api.SignUpRequest) {
-	return func(r *api.SignUpRequest) { r.ActKinds = &[]api.ActKind{actKind} }
-}
+func withDJAct(r *api.SignUpRequest) { r.ActKinds = &[]api.ActKind{api.ActKindDj} }
 
 func withHome(lat float64, radiusKm int32) func(*api.SignUpRequest) {
 	return func(r *api.SignUpRequest) { r.HomeLat, r.RadiusKm = lat, &radiusKm }
@@ -52,7 +50,7 @@ func TestStandbyMatch(t *testing.T) {
 		"has the job's skill":             {withSkills(api.SkillMusicianBass, api.SkillMusicianDrums), 1},
 		"has no skill under the act kind": {withSkills(api.SkillSingerJazz), 1},
 		"has only other skills":           {withSkills(api.SkillMusicianBass), 0},
-		"has another act kind":            {withActKind(api.ActKindDj), 0},
+		"has another act kind":            {withDJAct, 0},
 		"is 30 km away with a radius 25":  {withHome(54.07, 25), 0},
 		"is 199 km away with radius 200":  {withHome(55.59, 200), 1},
 	}
@@ -145,7 +143,7 @@ func TestFreeFavoriteIsCandidateOutsideStandbyWindow(t *testing.T) {
 
 func TestFavoriteOfAnotherActIsNotListed(t *testing.T) {
 	booker := servertest.New(t).SignUp()
-	signUpAsFavorite(booker, withActKind(api.ActKindDj))
+	signUpAsFavorite(booker, withDJAct)
 
 	require.Empty(t, booker.ListCandidates(booker.CreateJob(urgentJob).ID))
 }

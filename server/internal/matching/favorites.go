@@ -34,12 +34,8 @@ func (s *Service) ListFavorites(ctx context.Context, userID uuid.UUID, params ap
 		return postgres.TimeKey{Time: favorite.CreatedAt, ID: favorite.PerformerID}
 	})
 	performerIDs := convert.Slice(rows, func(favorite db.Favorite) uuid.UUID { return favorite.PerformerID })
-	performers, err := profiles.LoadSummaries(ctx, s.database.Queries, s.database.Now(), performerIDs)
-	if err != nil {
-		return api.UserSummaryPage{}, err
-	}
-	items := convert.Slice(performerIDs, func(id uuid.UUID) api.UserSummary { return performers[id] })
-	return api.UserSummaryPage{Items: items, NextCursor: nextCursor}, nil
+	items, err := profiles.ListSummaries(ctx, s.database.Queries, s.database.Now(), performerIDs)
+	return api.UserSummaryPage{Items: items, NextCursor: nextCursor}, err
 }
 
 // AddFavorite saves a performer whose profile the user can see. Repeating it changes nothing.

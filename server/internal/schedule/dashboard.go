@@ -80,10 +80,6 @@ func (s *Service) buildHighlight(ctx context.Context, item api.ScheduleItem, can
 			performerIDs = append(performerIDs, candidate.PerformerID)
 		}
 	}
-	performers, err := profiles.LoadSummaries(ctx, s.database.Queries, s.database.Now(), performerIDs)
-	if err != nil {
-		return nil, err
-	}
-	highlight.Performers = convert.Slice(performerIDs, func(id uuid.UUID) api.UserSummary { return performers[id] })
-	return highlight, nil
+	highlight.Performers, err = profiles.ListSummaries(ctx, s.database.Queries, s.database.Now(), performerIDs)
+	return highlight, err
 }
