@@ -23,7 +23,8 @@ import { useSetUnavailableDates, useUnavailableDates } from './hooks/useUnavaila
 export function UnavailableDatesScreen(): ReactElement {
   const { t } = useTranslation();
   const today = toLocalDate(useNow());
-  const [month, setMonth] = useState(useCurrentMonth());
+  const currentMonth = useCurrentMonth();
+  const [month = currentMonth, setMonth] = useState<string>();
   const query = useUnavailableDates();
   const { mutate } = useSetUnavailableDates();
   const bookedItems =

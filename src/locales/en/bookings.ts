@@ -64,7 +64,7 @@ export const bookings = {
       release: 'Paid',
       refund: 'Refunded',
     },
-    payoutPrompt: 'Add your bank details so we can pay you.',
+    payoutPrompt: 'Add your bank details to get paid.',
     payoutAction: 'Add details',
     awaitingPayout: '{{name}} will be paid once they add their bank details.',
   },
@@ -84,7 +84,7 @@ export const bookings = {
     title: "Can't make it?",
     message:
       "We'll tell {{name}} straight away and reopen the job. Cancellations show on your profile for 12 months.",
-    feeStatement: "You won't be paid. The {{fee}} goes back to {{name}} in full.",
+    feeStatement: "You won't be paid. The {{fee}} goes back to {{name}}.",
     suggestion: 'Suggest someone you trust (optional)',
     noFavorites: 'No one to suggest yet. Performers you add to your trusted list appear here.',
     showMore: 'Show more',
@@ -163,10 +163,9 @@ export const bookings = {
     },
   },
   rating: {
-    title: 'How was working with {{name}}?',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
-    prompt: 'Tap a star to rate',
+    prompt: 'How did it go? Tap a star.',
     captions: {
       stars1: 'Poor',
       stars2: 'Not great',
@@ -174,7 +173,7 @@ export const bookings = {
       stars4: 'Good',
       stars5: 'Excellent',
     },
-    note: 'You can rate once. It counts towards the average on their profile.',
+    note: 'You can rate once. It counts towards their average.',
     submit: 'Send rating',
     done: 'Thanks for rating {{name}}',
     given: 'You rated {{name}} {{stars}} out of 5',

@@ -116,8 +116,9 @@ export const offers = {
     },
     endsAtStart: 'The job starts before then, so the offer ends at {{time}}.',
     backups: 'Backups (optional)',
-    backupsHint: "Tap in order. If {{name}} doesn't accept, we ask each in turn. You pay once.",
-    backupOrder: 'After {{name}} we ask {{backups}}. Same fee, and you pay once.',
+    backupsHint:
+      "Tap in order of preference. If {{name}} doesn't accept, we ask each in turn, and you only pay once.",
+    backupOrder: 'After {{name}} we ask {{backups}}. The fee is the same, and you only pay once.',
     backupSeparator: ', then ',
     backupLimit: 'You can line up {{count}} backups at most.',
     backupRank: '{{name}}, backup {{rank}}',

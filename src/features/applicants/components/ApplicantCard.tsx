@@ -1,34 +1,26 @@
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UserRow } from '@/components/UserRow';
-import { Button, Card, Column, IconButton, Row, Text } from '@/components/ui';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
-import type { Job } from '@/types/api';
+import { Card, Column, Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import type { UserSummary } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 
-import type { Applicant } from '../applicantList';
+import { ApplicantActions, type ApplicantProps } from './ApplicantActions';
 import { ApplicantBadge } from './ApplicantBadge';
-import { DeclineButton } from './DeclineButton';
 
-interface ApplicantCardProps {
-  job: Job;
-  applicant: Applicant;
-  onOffer: () => void;
+function formatBookingCounts({
+  completedBookingCount,
+  cancelledBookingCount,
+}: UserSummary): string {
+  if (completedBookingCount + cancelledBookingCount === 0) return t('applicants.noBookings');
+  return t('applicants.bookingCounts', { completedBookingCount, cancelledBookingCount });
 }
 
-export function ApplicantCard({ job, applicant, onOffer }: ApplicantCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { openThread, isOpening } = useOpenThread();
-  const { performer, application, group, allowedActions } = applicant;
-  const name = performer.displayName;
-  const isUnavailable =
-    group === 'applied' &&
-    job.allowedActions.includes('offer') &&
-    !allowedActions.includes('offer');
+export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): ReactElement {
+  const { performer, application, group } = applicant;
   const identity = (
     <UserRow
       user={performer}
@@ -49,60 +41,10 @@ export function ApplicantCard({ job, applicant, onOffer }: ApplicantCardProps): 
           </Text>
         ) : null}
         <Text variant="caption" color="muted">
-          {joinDetails([
-            formatActs(performer),
-            t('applicants.completedCount', { count: performer.completedBookingCount }),
-            t('applicants.cancelledCount', { count: performer.cancelledBookingCount }),
-          ])}
+          {joinDetails([formatActs(performer), formatBookingCounts(performer)])}
         </Text>
       </Column>
-      <Row gap="sm">
-        <IconButton
-          icon={MessageCircle}
-          accessibilityLabel={t('applicants.message', { name })}
-          isBusy={isOpening}
-          onPress={() =>
-            openThread(
-              application
-                ? { threadId: application.threadId }
-                : { jobId: job.id, performerId: performer.id },
-            )
-          }
-        />
-        {allowedActions.includes('decline') && (
-          <DeclineButton jobId={job.id} applicant={applicant} />
-        )}
-        {allowedActions.includes('offer') && (
-          <Button
-            label={t('applicants.offer')}
-            accessibilityLabel={t('applicants.offerLabel', { name })}
-            size="small"
-            flex
-            onPress={onOffer}
-          />
-        )}
-        {isUnavailable && (
-          <Text variant="caption" align="right" flex>
-            {t('applicants.unavailable')}
-          </Text>
-        )}
-        {group === 'offered' && job.offerId && (
-          <Button
-            label={t('applicants.viewOffer')}
-            size="small"
-            flex
-            onPress={() => router.push(`/offers/${job.offerId}`)}
-          />
-        )}
-        {group === 'booked' && job.bookingId && (
-          <Button
-            label={t('applicants.viewBooking')}
-            size="small"
-            flex
-            onPress={() => router.push(`/bookings/${job.bookingId}`)}
-          />
-        )}
-      </Row>
+      <ApplicantActions job={job} applicant={applicant} onOffer={onOffer} />
     </Card>
   );
 }

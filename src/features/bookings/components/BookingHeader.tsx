@@ -5,7 +5,7 @@ import { Badge, FactRow, Row, Text } from '@/components/ui';
 import { ScheduleBadge } from '@/features/schedule/components/ScheduleBadge';
 import { useNow } from '@/hooks/useNow';
 import type { Booking } from '@/types/api';
-import { formatDayHeading } from '@/utils/dates';
+import { addDays, formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { formatTimeUntil } from '@/utils/durations';
 import { formatTime, getZoneLabel } from '@/utils/times';
 
@@ -15,13 +15,17 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { job } = booking;
+  const { arrivalTime } = job;
+  // For a start after midnight, the arrival may be on the evening before.
+  const arrivalDate = arrivalTime && arrivalTime > job.startTime ? addDays(job.date, -1) : job.date;
 
   function formatVenueTime(time: string): string {
     return [formatTime(time), getZoneLabel(job)].filter(Boolean).join(' ');
   }
 
-  function getStartCaption(): string | null {
-    if (booking.status !== 'confirmed' || now >= new Date(job.endsAt)) return null;
+  function getStartCaption(): string {
+    if (booking.status !== 'confirmed' || now >= new Date(job.endsAt))
+      return formatShortDate(job.date);
     return now >= new Date(job.startsAt)
       ? t('bookings.times.inProgress')
       : formatTimeUntil(job.startsAt, now);
@@ -31,15 +35,21 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
     <>
       <Row gap="sm" wrap>
         <ScheduleBadge status={getBookingScheduleStatus(booking)} />
-        <Badge label={formatDayHeading(job.date, now)} />
+        <Badge label={formatRelativeDay(job.date, now)} />
       </Row>
       <Text variant="title" role="heading">
         {job.title}
       </Text>
       <FactRow
         facts={[
-          ...(job.arrivalTime
-            ? [{ label: t('bookings.times.arrival'), value: formatVenueTime(job.arrivalTime) }]
+          ...(arrivalTime
+            ? [
+                {
+                  label: t('bookings.times.arrival'),
+                  value: formatVenueTime(arrivalTime),
+                  caption: formatShortDate(arrivalDate),
+                },
+              ]
             : []),
           {
             label: t('bookings.times.start'),

@@ -34,7 +34,7 @@ export function RatingSheet({
   const [id] = useState(createId);
   const [selectedCount, setSelectedCount] = useState<StarCount | null>(null);
   const name = getCounterpartyName(booking);
-  const title = t('bookings.rating.title', { name });
+  const title = t('bookings.actions.rate', { name });
   const rating = useBookingMutation({
     mutationFn: (stars: StarCount) => createRating(booking.id, { id, stars }),
     successMessage: t('bookings.rating.done', { name }),

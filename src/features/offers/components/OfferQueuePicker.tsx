@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, ChipRow, CountBadge, Field, Pressable, showToast, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { UserSummary } from '@/types/api';
+import { toggleItem } from '@/utils/arrays';
 import { getFirstName } from '@/utils/text';
 
 import { MAX_QUEUE_LENGTH } from '../offerSchema';
@@ -30,10 +31,9 @@ export function OfferQueuePicker({
     .join(t('offers.sheet.backupSeparator'));
 
   function toggleCandidate(candidateId: string): void {
-    if (queuedIds.includes(candidateId)) {
-      onChange(queuedIds.filter((id) => id !== candidateId));
-    } else if (queuedIds.length < MAX_QUEUE_LENGTH) {
-      onChange([...queuedIds, candidateId]);
+    const nextIds = toggleItem(queuedIds, candidateId);
+    if (nextIds.length <= MAX_QUEUE_LENGTH) {
+      onChange(nextIds);
     } else {
       showToast({
         message: t('offers.sheet.backupLimit', { count: MAX_QUEUE_LENGTH }),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
+import { PushPermissionNotice } from '@/features/notifications/components/PushPermissionNotice';
 import type { Offer } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 import { getFirstName } from '@/utils/text';
@@ -59,6 +60,7 @@ export function SentOffer({ offer, onRefresh }: OfferViewProps): ReactElement {
         <OfferQueueProgress queue={offer.queue} isRunning={offer.status === 'pending'} />
       )}
       <OfferDetails offer={offer} />
+      {stage === 'paid' && <PushPermissionNotice />}
     </OfferLayout>
   );
 }

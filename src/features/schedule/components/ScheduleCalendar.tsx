@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
 import { formatDayHeading, toLocalDate } from '@/utils/dates';
 
-import { useCurrentMonth, useScheduleMonth } from '../hooks/useSchedule';
+import { useScheduleMonth } from '../hooks/useSchedule';
 import { buildMarkers, UNAVAILABLE_DATE_TONE } from '../scheduleItems';
 import { scheduleStatusVisuals } from '../scheduleStatus';
 import { ScheduleCard } from './ScheduleCard';
@@ -20,9 +21,8 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
   const { t } = useTranslation();
   const now = useNow();
   const today = toLocalDate(now);
-  const currentMonth = useCurrentMonth();
-  const [month, setMonth] = useState(currentMonth);
-  const [selectedDate, setSelectedDate] = useState(today);
+  const [selectedDate = today, setSelectedDate] = useState<string>();
+  const month = dayjs(selectedDate).format('YYYY-MM');
   const isPerformer = useCurrentUser().roles.includes('performer');
   const query = useScheduleMonth(month);
   const unavailableDates = useUnavailableDates().data?.filter((date) => date.startsWith(month));
@@ -40,8 +40,7 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
   ];
 
   function changeMonth(nextMonth: string): void {
-    setMonth(nextMonth);
-    setSelectedDate(nextMonth === currentMonth ? today : `${nextMonth}-01`);
+    setSelectedDate(today.startsWith(nextMonth) ? undefined : `${nextMonth}-01`);
   }
 
   return (

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, Row, Text } from '@/components/ui';
+import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
+import type { Job } from '@/types/api';
+
+import type { Applicant } from '../applicantList';
+import { DeclineButton } from './DeclineButton';
+
+export interface ApplicantProps {
+  job: Job;
+  applicant: Applicant;
+  onOffer: () => void;
+}
+
+export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): ReactElement {
+  const { t } = useTranslation();
+  const { openThread, isOpening } = useOpenThread();
+  const { performer, application, group, allowedActions } = applicant;
+  const name = performer.displayName;
+  const canOffer = allowedActions.includes('offer');
+  const isAnotherOfferPending = job.status === 'offered' && group !== 'offered';
+  const isUnavailable = group === 'applied' && job.allowedActions.includes('offer') && !canOffer;
+
+  return (
+    <Row gap="sm">
+      <IconButton
+        icon={MessageCircle}
+        accessibilityLabel={t('applicants.message', { name })}
+        isBusy={isOpening}
+        onPress={() =>
+          openThread(
+            application
+              ? { threadId: application.threadId }
+              : { jobId: job.id, performerId: performer.id },
+          )
+        }
+      />
+      {allowedActions.includes('decline') && <DeclineButton jobId={job.id} applicant={applicant} />}
+      {(canOffer || isAnotherOfferPending) && (
+        <Button
+          label={t('applicants.offer')}
+          accessibilityLabel={t('applicants.offerLabel', { name })}
+          size="small"
+          flex
+          disabled={!canOffer}
+          onPress={onOffer}
+        />
+      )}
+      {isUnavailable && (
+        <Text variant="caption" align="right" flex>
+          {t('applicants.unavailable')}
+        </Text>
+      )}
+      {group === 'offered' && job.offerId && (
+        <Button
+          label={t('applicants.viewOffer')}
+          size="small"
+          flex
+          onPress={() => router.push(`/offers/${job.offerId}`)}
+        />
+      )}
+      {group === 'booked' && job.bookingId && (
+        <Button
+          label={t('applicants.viewBooking')}
+          size="small"
+          flex
+          onPress={() => router.push(`/bookings/${job.bookingId}`)}
+        />
+      )}
+    </Row>
+  );
+}
