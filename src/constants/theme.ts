@@ -71,7 +71,7 @@ export const fonts = {
 export const typography = {
   hero: { fontFamily: fonts.serif, fontSize: 60, lineHeight: 68 },
   display: { fontFamily: fonts.serif, fontSize: 44, lineHeight: 48 },
-  title: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 36 },
+  title: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 36, letterSpacing: -0.3 },
   wordmark: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
   section: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },

@@ -32,6 +32,8 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
     },
     cancelLeave: () => setPendingAction(null),
     leave: (navigate) => {
+      // A slow save can finish after the user has moved to another screen.
+      if (!navigation.isFocused()) return;
       isLeaveAllowedRef.current = true;
       navigate();
     },

@@ -47,6 +47,7 @@ export function DetailScreen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[sharedStyles.screenContent, { paddingBottom: bottomInset }]}

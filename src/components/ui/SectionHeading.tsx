@@ -18,13 +18,15 @@ export function SectionHeading({ title, action }: SectionHeadingProps): ReactEle
       <Text variant="section" role="heading" flex>
         {title}
       </Text>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.sm },
+  // The action's touch target overhangs the heading instead of making it taller.
+  action: { marginVertical: -spacing.md },
   bar: {
     width: 3,
     height: 18,

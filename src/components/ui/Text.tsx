@@ -39,6 +39,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { color: colors.text, flexShrink: 1 },
+  text: { color: colors.text, flexShrink: 1, minWidth: 0 },
   flex: { flex: 1 },
 });

@@ -31,6 +31,9 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A host that mounts later, as after a crash, must not show this host's toast.
+  useEffect(() => hideToast, []);
+
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;
 

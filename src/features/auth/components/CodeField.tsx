@@ -21,7 +21,10 @@ export function CodeField({ hint, onComplete }: CodeFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, '');
+    // Digits that overflow the boxes, typed or pasted after a wrong code, start a new code.
+    const startIndex = digits.length > CODE_LENGTH ? field.value.length : 0;
+    const code = digits.slice(startIndex, startIndex + CODE_LENGTH);
     if (code === field.value) return;
     field.onChange(code);
     if (code.length === CODE_LENGTH) onComplete();
