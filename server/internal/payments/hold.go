@@ -95,7 +95,7 @@ func notifyHoldOutcome(ctx context.Context, tx *postgres.Tx, payment db.Payment)
 		return nil
 	}
 	notification.Type, notification.ActorID = api.NotificationTypeOfferReceived, &payment.PayerID
-	notification.Parameters.DeadlineAt = &offer.ExpiresAt
+	notification.Parameters.DeadlineAt, notification.Parameters.IsPaidLate = &offer.ExpiresAt, true
 	return notifications.Create(ctx, tx, notification, offer.PerformerID)
 }
 
