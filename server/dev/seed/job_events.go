@@ -108,7 +108,9 @@ func (s *jobScript) createOffer(performer *user, extraPounds int64, queue ...*us
 	})
 }
 
+// payOffer happens at the time of the previous step, since the app sends an offer and its payment together.
 func (s *jobScript) payOffer() *jobScript {
+	s.nextTime = s.nextTime.Add(-stepInterval)
 	return s.addOfferCommand(s.booker, s.Hiring.PayOffer)
 }
 

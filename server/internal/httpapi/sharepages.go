@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -25,12 +24,12 @@ func (r sharePageResponse) VisitGetProfileSharePageResponse(w http.ResponseWrite
 }
 
 func (h *handler) GetJobSharePage(ctx context.Context, request api.GetJobSharePageRequestObject) (api.GetJobSharePageResponseObject, error) {
-	page, err := sharepage.GetJobPage(ctx, h.database, parseSharedID(fmt.Sprint(request.ID)))
+	page, err := sharepage.GetJobPage(ctx, h.database, parseSharedID(request.ID))
 	return sharePageResponse{page: page}, err
 }
 
 func (h *handler) GetProfileSharePage(ctx context.Context, request api.GetProfileSharePageRequestObject) (api.GetProfileSharePageResponseObject, error) {
-	page, err := sharepage.GetProfilePage(ctx, h.database, parseSharedID(fmt.Sprint(request.ID)))
+	page, err := sharepage.GetProfilePage(ctx, h.database, parseSharedID(request.ID))
 	return sharePageResponse{page: page}, err
 }
 
