@@ -33,7 +33,8 @@ export function FeedScreen(): ReactElement {
   const originSheet = useDisclosure();
   const standbySheet = useDisclosure();
 
-  const jobs = query.data ?? [];
+  // A cached feed may hold jobs that have closed since it was fetched.
+  const jobs = query.data?.filter((job) => now < new Date(job.applicationDeadlineAt)) ?? [];
   const radiusKm = filters.radiusKm ?? user.radiusKm;
   const town = origin?.name ?? user.homeTown;
 

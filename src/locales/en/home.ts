@@ -10,6 +10,7 @@ export const home = {
   favoritesEmpty: 'Start your trusted list',
   favoritesEmptyHint: 'People you save hear about your jobs and can be booked without applying.',
   seeAll: 'See all',
+  seeAllJobs: 'See all your jobs',
   seeAllFavorites: 'See all on your trusted list',
   venues: 'Your venues',
   venuesLabel: 'Saved venues',

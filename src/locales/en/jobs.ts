@@ -57,6 +57,7 @@ export const jobs = {
     seeAll: 'See all',
     seeAllLabel: 'See all applicants',
     empty: "Nobody has applied yet. We'll tell you as soon as someone does.",
+    notApplied: "Hasn't applied",
     none: 'Nobody applied.',
     alertedCount_zero: 'We alert matching people on your trusted list or on standby nearby.',
     alertedCount_one: '{{count}} person alerted',

@@ -37,6 +37,7 @@ export const posting = {
   deadlineTimePlaceholder: 'Start time',
   deadlineHint: 'Applications close then. You can make offers until the job starts.',
   skill: 'Speciality (optional)',
+  selectedSkill: 'Speciality: {{skill}}',
   title: 'Title',
   titlePlaceholder: 'Optional, such as Drums for a wedding',
   fee: 'Total fee',

@@ -3,13 +3,15 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, SectionHeading } from '@/components/ui';
+import { Button, ListRow, RowGroup, SectionHeading } from '@/components/ui';
 import type { Dashboard } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 
 import { HighlightCard } from './HighlightCard';
 import { JobProgressCard } from './JobProgressCard';
 import { PostJobPrompt } from './PostJobPrompt';
+
+const PREVIEW_COUNT = 3;
 
 export function DashboardJobs({
   dashboard,
@@ -27,8 +29,22 @@ export function DashboardJobs({
       {highlight && <HighlightCard highlight={highlight} now={now} />}
       {activeJobs.length === 0 && <PostJobPrompt isFirstJob={recentJobs.length === 0} />}
 
-      {otherItems.length > 0 && <SectionHeading title={t('home.activeJobs')} />}
-      {otherItems.map((item) => (
+      {otherItems.length > 0 && (
+        <SectionHeading
+          title={t('home.activeJobs')}
+          action={
+            otherItems.length > PREVIEW_COUNT && (
+              <Button
+                variant="link"
+                label={t('home.seeAll')}
+                accessibilityLabel={t('home.seeAllJobs')}
+                onPress={() => router.navigate('/schedule')}
+              />
+            )
+          }
+        />
+      )}
+      {otherItems.slice(0, PREVIEW_COUNT).map((item) => (
         <JobProgressCard key={item.job.id} item={item} now={now} />
       ))}
 

@@ -56,6 +56,7 @@ export function ApplicantsPreview({
           <UserRow
             key={applicant.performer.id}
             user={applicant.performer}
+            detail={applicant.application ? undefined : t('jobs.applicants.notApplied')}
             trailing={<ApplicantBadge applicant={applicant} />}
             onPress={openApplicants}
           />

@@ -9,7 +9,7 @@ import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useNow } from '@/hooks/useNow';
 import type { Job, ScheduleStatus } from '@/types/api';
 import { getActKindLabel, getSkillLabel } from '@/utils/acts';
-import { formatDate, formatShortDay } from '@/utils/dates';
+import { formatShortDay } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatJobTimes } from '@/utils/times';
@@ -51,9 +51,7 @@ export function JobHeader({ job, status }: JobHeaderProps): ReactElement {
         <Text variant="title" role="heading">
           {job.title}
         </Text>
-        <Text color="secondary">
-          {joinDetails([`${venue.name}, ${venue.town}`, formatDate(job.date)])}
-        </Text>
+        <Text color="secondary">{`${venue.name}, ${venue.town}`}</Text>
       </Column>
       <FactRow
         facts={[

@@ -6,6 +6,7 @@ import { ActKindSelect } from '@/components/ActKindSelect';
 import { SkillSelect } from '@/components/SkillSelect';
 import { FormTextField, SectionHeading } from '@/components/ui';
 import type { ActKind } from '@/types/api';
+import { getSkillLabel } from '@/utils/acts';
 
 import type { JobFormValues } from '../jobSchema';
 
@@ -30,7 +31,10 @@ export function ActSection(): ReactElement {
       {actKind && (
         <SkillSelect
           key={actKind}
-          label={t('posting.skill')}
+          // The selected chip may be scrolled out of view.
+          label={
+            skill ? t('posting.selectedSkill', { skill: getSkillLabel(skill) }) : t('posting.skill')
+          }
           actKind={actKind}
           value={skill}
           onChange={setSkill}
