@@ -18,6 +18,8 @@ export interface DetailHeaderProps {
   /** Replaces the centered title. */
   headerContent?: ReactNode;
   headerRight?: ReactNode;
+  /** Pinned between the title row and the offline banner. */
+  subheader?: ReactNode;
   navigationIcon?: 'back' | 'close';
   onBack?: () => void;
   offlineMessage?: string;
@@ -29,6 +31,7 @@ export function DetailHeader({
   title,
   headerContent,
   headerRight,
+  subheader,
   navigationIcon = 'back',
   onBack = goBack,
   offlineMessage,
@@ -52,6 +55,7 @@ export function DetailHeader({
         </Column>
         <View style={styles.headerRight}>{headerRight}</View>
       </Row>
+      {subheader}
       <OfflineBanner message={offlineMessage} />
     </Column>
   );
