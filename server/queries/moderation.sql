@@ -37,6 +37,10 @@ LIMIT @row_limit;
 -- name: ResolveReport :execrows
 UPDATE reports SET resolved_at = coalesce(resolved_at, @now::timestamptz) WHERE id = @id;
 
+-- name: LockUserReports :exec
+-- Locks in id order, because two users who reported each other may be deleted at once.
+SELECT id FROM reports WHERE reporter_id = @user_id OR reported_id = @user_id ORDER BY id FOR NO KEY UPDATE;
+
 -- name: EraseReportsAboutUser :exec
 UPDATE reports SET details = '', snapshot = '{}' WHERE reported_id = @user_id;
 

@@ -31,6 +31,9 @@ func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 	if err := tx.DeleteUserBlocks(ctx, userID); err != nil {
 		return fmt.Errorf("delete blocks of user %s: %w", userID, err)
 	}
+	if err := tx.LockUserReports(ctx, userID); err != nil {
+		return fmt.Errorf("lock reports of user %s: %w", userID, err)
+	}
 	if err := tx.EraseReportsByUser(ctx, userID); err != nil {
 		return fmt.Errorf("erase reports by user %s: %w", userID, err)
 	}

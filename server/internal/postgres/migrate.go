@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
@@ -58,10 +59,14 @@ func migrateApplication(pool *pgxpool.Pool) error {
 	if err != nil {
 		return err
 	}
-	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
+	switch err := migrator.Up(); {
+	case errors.Is(err, migrate.ErrNoChange):
+		return nil
+	case errors.Is(err, fs.ErrNotExist):
+		return fmt.Errorf("database schema is newer than this binary: %w", err)
+	default:
 		return err
 	}
-	return nil
 }
 
 func migrateRiver(ctx context.Context, pool *pgxpool.Pool) error {
