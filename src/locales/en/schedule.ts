@@ -28,7 +28,6 @@ export const schedule = {
   applicantCount_one: '{{count}} applicant',
   applicantCount_other: '{{count}} applicants',
   arrival: 'arrive {{time}}',
-  unpaid: 'waiting for payment',
   legend: { closed: 'Past', unavailable: 'Day off' },
   emptyDay: 'Nothing on this day.',
   empty: {

@@ -20,7 +20,6 @@ export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElemen
 
   function getDetail(): string | null {
     if (status === 'open') return t('schedule.applicantCount', { count: item.applicantCount });
-    if (status === 'offered' && item.paymentStatus !== 'held') return t('schedule.unpaid');
     if (status === 'booked' && job.arrivalTime)
       return t('schedule.arrival', { time: formatTime(job.arrivalTime) });
     return null;
