@@ -20,14 +20,17 @@ async function signUpAsPerformer(page: Page) {
   await page.getByRole('button', { name: 'Create account' }).click();
 }
 
-test('a shared link leads a new user through sign-up and back to the job', async ({ openApp }) => {
+test('a shared link leads a new user through sign-up and back to the job', async ({
+  openApp,
+  apiUrl,
+}) => {
   const booker = await createBooker();
   const job = await createJob(booker);
   const bookerPage = await openApp(booker, `/jobs/${job.id}`);
   await bookerPage.getByRole('button', { name: 'Share job' }).click();
   const sharedText = await bookerPage.evaluate(() => navigator.clipboard.readText());
 
-  const page = await openApp(null, sharedText.match(/http\S+/)![0]);
+  const page = await openApp(null, apiUrl + new URL(sharedText.match(/http\S+/)![0]).pathname);
   const appLink = await page.getByRole('link', { name: 'See the job' }).getAttribute('href');
   // A phone opens the app at the link's path.
   await page.goto(appLink!.replace('understudy://', '/'));
