@@ -4,17 +4,19 @@ import type { ReactElement } from 'react';
 import { CardSkeleton, Field, ListRow, QueryBoundary, RowGroup } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { getErrorMessage } from '@/lib/errors';
-import { apiClient } from '@/services/client';
+import { logIn } from '@/services/auth';
 import { startSession } from '@/stores/sessionStore';
-import type { Session } from '@/types/api';
 
 import { listTestLogins, type TestLogin } from './devApi';
 
 export function TestLoginList({ onSignIn }: { onSignIn: () => void }): ReactElement {
-  const query = useQuery({ queryKey: ['testLogins'], queryFn: listTestLogins });
+  const query = useQuery({
+    queryKey: ['testLogins'],
+    queryFn: listTestLogins,
+    meta: { isTransient: true },
+  });
   const signIn = useApiMutation({
-    mutationFn: async ({ email, password }: TestLogin) =>
-      (await apiClient.post<Session>('/auth/login', { email, password })).data,
+    mutationFn: ({ email, password }: TestLogin) => logIn({ email, password }),
     onSuccess: (session) => {
       onSignIn();
       startSession(session);

@@ -41,6 +41,7 @@ export function usePayoutAccountForm(): PayoutAccountForm {
     },
     onError: (error) => {
       if (!hasErrorCode(error, 'payout_account_rejected')) return applyFieldErrors(form, error);
+      requestIds.clear();
       form.setError('accountNumber', { message: getErrorMessage(error) });
       return true;
     },

@@ -76,7 +76,7 @@ export function PlanComparison({ limits }: { limits: PlanLimit[] }): ReactElemen
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.md },
-  row: { minHeight: sizes.touchTarget },
+  row: { minHeight: sizes.input },
   freeCell: { minWidth: '18%', alignItems: 'center' },
   proCell: { width: '26%', alignItems: 'center' },
 });
