@@ -37,13 +37,18 @@ export function buildDevServer() {
 }
 
 /** Starts the built dev server on a new database and a free port. */
-export async function startDevServer() {
+export async function startDevServer({ isSeeded = false } = {}) {
   const databaseName = `understudy_app_test_${randomBytes(8).toString('hex')}`;
   const address = `127.0.0.1:${await findFreePort()}`;
   const apiUrl = `http://${address}`;
   const child = spawn(BINARY_PATH, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName), HTTP_ADDR: address },
+    env: {
+      ...process.env,
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      HTTP_ADDR: address,
+      SEED_DATABASE: String(isSeeded),
+    },
   });
   const exited = once(child, 'close');
   let output = '';

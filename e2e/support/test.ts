@@ -9,6 +9,8 @@ import { startDevServer } from '@test/devServer';
 import { setTestApiUrl } from '@test/fixtures';
 
 interface Fixtures {
+  /** Whether the database starts with the dev seed, which takes seconds to create. */
+  isSeeded: boolean;
   apiUrl: string;
   /** Opens the app on a device of its own, signed in as `account` unless that is null. */
   openApp: (
@@ -19,10 +21,12 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  isSeeded: [false, { option: true }],
+
   apiUrl: [
-    async ({}, provide) => {
+    async ({ isSeeded }, provide) => {
       const runningApiUrl = process.env.E2E_API_URL;
-      const server = runningApiUrl ? null : await startDevServer();
+      const server = runningApiUrl ? null : await startDevServer({ isSeeded });
       const apiUrl = server?.apiUrl ?? runningApiUrl!;
       setTestApiUrl(apiUrl);
       await provide(apiUrl);
