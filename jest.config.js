@@ -9,10 +9,21 @@ const UNCOMPILED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
-  const preset = `jest-expo/${platform}`;
+// Every test runs on iOS. Android repeats those whose code or libraries differ by platform.
+const TEST_PATTERNS = {
+  ios: ['**/*.test?(.ios).ts?(x)'],
+  android: [
+    '**/*.test.android.ts?(x)',
+    '**/src/__tests__/*.test.tsx',
+    '**/src/lib/device/**/*.test.ts?(x)',
+    '**/{pickPhoto,useDeviceLocation,venueAddress}.test.ts',
+  ],
+};
+
+function createProject([platform, testMatch]) {
   return {
-    preset,
+    preset: `jest-expo/${platform}`,
+    testMatch,
     displayName: platform,
     roots: ['<rootDir>/src'],
     testEnvironment: '<rootDir>/test/jest/environment.js',
@@ -29,7 +40,8 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: Object.entries(TEST_PATTERNS).map(createProject),
+  globalSetup: '<rootDir>/test/globalSetup.ts',
   maxWorkers: 2,
   // The first test of a cold run compiles the whole app.
   testTimeout: 180_000,
