@@ -24,6 +24,12 @@ func (m *stateMachine) BookNewJob(t *rapid.T) {
 	requireNoServerError(t, performer.TryAcceptOffer(m.sendOffer(t, jobID, booker, performer)))
 }
 
+func (m *stateMachine) CloseNewOffer(t *rapid.T) {
+	jobID, booker, performer := m.postJob(t)
+	cancelJob := func(uuid.UUID) *servertest.Response { return booker.TryCancelJob(jobID, nil) }
+	sendAnyRequest(t, m.sendOffer(t, jobID, booker, performer), performer.TryDeclineOffer, booker.TryCancelOffer, cancelJob)
+}
+
 func (m *stateMachine) ChangeApplication(t *rapid.T) {
 	application, booker, performer := m.drawTarget(t, "applications", "true")
 	applyAgain := func(uuid.UUID) *servertest.Response { return performer.TryApply(application.JobID) }

@@ -92,7 +92,7 @@ func queryRows[Row any](server *servertest.Server, scanRow pgx.RowToFunc[Row], s
 func requireInvariants(server *servertest.Server, invariants []invariant) {
 	server.T.Helper()
 	for _, invariant := range invariants {
-		// The message omits the random ids, because rapid shrinks only failures whose messages are equal.
+		// The message omits the random ids, because rapid requires the same message when it replays a failure.
 		if violationIDs := queryRows(server, pgx.RowTo[uuid.UUID], invariant.violationsSQL); len(violationIDs) > 0 {
 			server.T.Fatalf("invariant violated: %s", invariant.rule)
 		}
