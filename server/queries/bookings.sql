@@ -37,7 +37,7 @@ JOIN jobs ON jobs.id = bookings.job_id
 WHERE bookings.id IN (
     (
         SELECT booked.id FROM bookings AS booked
-        WHERE booked.booker_id = @user_id AND booked.status = coalesce(sqlc.narg(status)::booking_status, booked.status)
+        WHERE booked.booker_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR booked.status = sqlc.narg(status))
             AND (booked.starts_at, booked.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY booked.starts_at DESC, booked.id DESC
         LIMIT @row_limit
@@ -45,7 +45,7 @@ WHERE bookings.id IN (
     UNION ALL
     (
         SELECT performed.id FROM bookings AS performed
-        WHERE performed.performer_id = @user_id AND performed.status = coalesce(sqlc.narg(status)::booking_status, performed.status)
+        WHERE performed.performer_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR performed.status = sqlc.narg(status))
             AND (performed.starts_at, performed.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY performed.starts_at DESC, performed.id DESC
         LIMIT @row_limit
