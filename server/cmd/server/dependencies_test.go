@@ -84,7 +84,7 @@ func receiveMessage(t *testing.T, inbox <-chan mail.Message) mail.Message {
 
 func TestPasswordResetCodeArrivesOverSMTP(t *testing.T) {
 	server, inbox := startInstanceWithSMTP(t, "none")
-	user := server.client.SignUp()
+	user := server.signUp()
 
 	user.Request(http.MethodPost, "/auth/password-reset/request", api.PasswordResetCodeRequest{Email: user.Email}).RequireSuccess()
 	message := receiveMessage(t, inbox)

@@ -38,6 +38,10 @@ func startInstance(t *testing.T, overrides map[string]string) instance {
 	return instance{client: servertest.Connect(t, "http://"+address), log: log, startShutdown: cancel}
 }
 
+func (i instance) signUp() *servertest.User {
+	return i.client.NewUser(servertest.Decode[api.Session](i.client.TrySignUp()))
+}
+
 func TestInvalidConfigurationPreventsStart(t *testing.T) {
 	err := runServer(t.Context(), map[string]string{"HTTP_ADDR": "127.0.0.1:0"}, io.Discard)
 
@@ -56,7 +60,7 @@ func TestMissingProvidersAreLoggedAndReported(t *testing.T) {
 }
 
 func TestOperationWithoutProviderIsUnavailable(t *testing.T) {
-	user := startInstance(t, nil).client.SignUp()
+	user := startInstance(t, nil).signUp()
 
 	for _, response := range []*servertest.Response{
 		user.Request(http.MethodPost, "/auth/code/request", api.PhoneCodeRequest{Phone: "+447400123456"}),

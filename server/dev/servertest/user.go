@@ -4,29 +4,16 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
-	"fmt"
 	"maps"
 	"net/http"
-	"sync/atomic"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 	"github.com/stretchr/testify/require"
 
 	"understudy/server/dev/apiclient"
 	"understudy/server/internal/api"
 	"understudy/server/internal/convert"
 )
-
-// The defaults of SignUp. The home is in Leeds.
-const (
-	Password = "correct horse battery"
-	HomeLat  = 53.80
-	HomeLng  = -1.55
-)
-
-var userCount atomic.Int64
 
 // User is the client of one session. A method named Try<Operation> returns the response whatever
 // its status; the method named <Operation> requires success and decodes the body.
@@ -42,35 +29,6 @@ type User struct {
 	API    *apiclient.Client
 	Server *Server
 	T      TB
-}
-
-// NewSignUpRequest returns a valid request for a musician who is also a booker.
-func NewSignUpRequest(edits ...func(*api.SignUpRequest)) api.SignUpRequest {
-	userNumber := userCount.Add(1)
-	request := api.SignUpRequest{
-		Email:       new(fmt.Sprintf("user%d@example.com", userNumber)),
-		Password:    new(Password),
-		DisplayName: fmt.Sprintf("User %d", userNumber),
-		Dob:         types.Date{Time: time.Date(1990, time.March, 15, 0, 0, 0, 0, time.UTC)},
-		Roles:       []api.Role{api.RolePerformer, api.RoleBooker},
-		ActKinds:    &[]api.ActKind{api.ActKindMusician},
-		HomeLat:     HomeLat,
-		HomeLng:     HomeLng,
-	}
-	for _, editRequest := range edits {
-		editRequest(&request)
-	}
-	return request
-}
-
-// TrySignUp sends the request of NewSignUpRequest.
-func (s *Server) TrySignUp(edits ...func(*api.SignUpRequest)) *Response {
-	return s.Anonymous.Read(s.Anonymous.API.SignUp(s.T.Context(), NewSignUpRequest(edits...)))
-}
-
-// SignUp creates an account and returns its client.
-func (s *Server) SignUp(edits ...func(*api.SignUpRequest)) *User {
-	return s.NewUser(Decode[api.Session](s.TrySignUp(edits...)))
 }
 
 // NewUser returns the client of session.
