@@ -62,8 +62,10 @@ func runDevServer() error {
 	}
 	defer srv.Close()
 
-	if err := seedEmptyDatabase(ctx, srv, providers); err != nil {
-		return fmt.Errorf("seed database: %w", err)
+	if os.Getenv("SEED_DATABASE") != "false" {
+		if err := seedEmptyDatabase(ctx, srv, providers); err != nil {
+			return fmt.Errorf("seed database: %w", err)
+		}
 	}
 	srv.Handler = cors.New(corsOptions).Handler(addDevEndpoints(srv, providers))
 	return srv.Run(ctx)
