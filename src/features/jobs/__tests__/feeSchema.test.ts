@@ -3,6 +3,8 @@ import { createFeeSchema } from '../feeSchema';
 test.each([
   ['150.45', 'GBP', 15045],
   [' £150.45 ', 'GBP', 15045],
+  ['150,45', 'GBP', 15045],
+  ['1,200', 'GBP', 120000],
   ['15000', 'JPY', 15000],
   ['10,000,000', 'GBP', 1_000_000_000],
 ])('%j in %s is %d minor units', (text, currency, expected) => {
