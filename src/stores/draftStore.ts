@@ -15,6 +15,8 @@ interface DraftState {
   drafts: Record<string, Draft>;
 }
 
+export const EMPTY_DRAFT: Draft = { text: '', photo: undefined };
+
 export const useDraftStore = create<DraftState>()(
   persist(() => ({ drafts: {} }), {
     name: 'drafts',
@@ -22,9 +24,10 @@ export const useDraftStore = create<DraftState>()(
   }),
 );
 
-/** Stores the draft of `threadId`, or deletes it when `draft` is empty. */
-export function setDraft(threadId: string, draft: Draft): void {
+/** Applies `changes` to the draft of `threadId`, and deletes a draft that becomes empty. */
+export function updateDraft(threadId: string, changes: Partial<Draft>): void {
   const { [threadId]: previousDraft, ...otherDrafts } = useDraftStore.getState().drafts;
+  const draft = { ...EMPTY_DRAFT, ...previousDraft, ...changes };
   const hasContent = draft.text !== '' || draft.photo !== undefined;
   useDraftStore.setState({
     drafts: hasContent ? { ...otherDrafts, [threadId]: draft } : otherDrafts,

@@ -36,9 +36,9 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
           isScrollable={false}
           headerContent={<ThreadPeer thread={thread} />}
           headerRight={!thread.peer.deleted && <ThreadMenu thread={thread} />}
+          subheader={<PinnedJob thread={thread} />}
           offlineMessage={t('chat.offlineMessage')}
         >
-          <PinnedJob thread={thread} />
           {/* The open keyboard covers the bottom inset that the footer reserves. */}
           <KeyboardAvoidingView
             behavior="padding"

@@ -9,7 +9,7 @@ import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { setDraft, useDraftStore, type Draft } from '@/stores/draftStore';
+import { EMPTY_DRAFT, updateDraft, useDraftStore } from '@/stores/draftStore';
 import { enqueueMessage } from '@/stores/outboxStore';
 import { longTextSchema } from '@/utils/schemas';
 
@@ -19,8 +19,6 @@ interface ComposerProps {
   threadId: string;
   onSend: () => void;
 }
-
-const EMPTY_DRAFT: Draft = { text: '' };
 
 /** The only subscriber to the draft on its screen, so typing renders no message. */
 export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
@@ -33,13 +31,15 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
 
   function sendDraft(): void {
     enqueueMessage({ threadId, senderId, text: text.trim(), photo });
-    setDraft(threadId, EMPTY_DRAFT);
+    updateDraft(threadId, EMPTY_DRAFT);
     onSend();
   }
 
   return (
     <Column gap="sm">
-      {photo && <DraftPhoto photo={photo} onRemove={() => setDraft(threadId, { text })} />}
+      {photo && (
+        <DraftPhoto photo={photo} onRemove={() => updateDraft(threadId, { photo: undefined })} />
+      )}
       <FieldError message={errorMessage} />
       <Row gap="sm" align="flex-end">
         <IconButton
@@ -50,7 +50,7 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
         <TextInput
           multiline
           value={text}
-          onChangeText={(nextText) => setDraft(threadId, { text: nextText, photo })}
+          onChangeText={(nextText) => updateDraft(threadId, { text: nextText })}
           accessibilityLabel={t('chat.message')}
           accessibilityHint={errorMessage}
           placeholder={t('chat.message')}
@@ -71,7 +71,7 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
       <PhotoSourceSheet
         isOpen={photoSheet.isOpen}
         onClose={photoSheet.close}
-        onPick={(pickedPhoto) => setDraft(threadId, { text, photo: pickedPhoto })}
+        onPick={(pickedPhoto) => updateDraft(threadId, { photo: pickedPhoto })}
       />
     </Column>
   );

@@ -13,6 +13,7 @@ import type { Message, Thread } from '@/types/api';
 import { formatRelativeDay, toLocalDate } from '@/utils/dates';
 import { getFirstName } from '@/utils/text';
 
+import { useEndReachedHandler } from '../hooks/useEndReachedHandler';
 import { useMarkThreadRead } from '../hooks/useMarkThreadRead';
 import { buildTimeline, type TimelineItem } from '../timeline';
 import { MessagesSkeleton } from './MessagesSkeleton';
@@ -38,14 +39,11 @@ export function MessageList({ thread, query, ref }: MessageListProps): ReactElem
     () => buildTimeline(query.data ?? [], outboxMessages, today),
     [query.data, outboxMessages, today],
   );
+  const handleEndReached = useEndReachedHandler(query);
   useMarkThreadRead(
     thread.id,
     query.data?.find(({ senderId }) => senderId === thread.peer.id)?.sequence,
   );
-
-  function loadOlderMessages(): void {
-    if (!query.isFetching) void query.fetchNextPage();
-  }
 
   function renderPagingState(): ReactElement | null {
     if (query.isFetchingNextPage || query.isLoading) {
@@ -53,7 +51,12 @@ export function MessageList({ thread, query, ref }: MessageListProps): ReactElem
     }
     if (!query.isFetchNextPageError && !query.isLoadingError) return null;
     return (
-      <Notice action={{ label: t('ui.retry'), onPress: loadOlderMessages }}>
+      <Notice
+        action={{
+          label: t('ui.retry'),
+          onPress: () => query.fetchNextPage({ cancelRefetch: false }),
+        }}
+      >
         {t('chat.olderMessagesFailed')}
       </Notice>
     );
@@ -92,12 +95,12 @@ export function MessageList({ thread, query, ref }: MessageListProps): ReactElem
           currency={thread.job.currency}
         />
       )}
-      onEndReached={
-        query.hasNextPage && !query.isFetchNextPageError ? loadOlderMessages : undefined
-      }
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       ListFooterComponent={renderPagingState()}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
+      // On Android, clipping prevents text selection.
+      removeClippedSubviews={false}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -59,9 +59,12 @@ export function OutboxBubble({ message }: { message: OutboxMessage }): ReactElem
       />
       {errorCode && (
         <Column gap="none" align="flex-end">
-          <Text variant="caption" role="alert" align="right">
-            {t([`errors.codes.${errorCode}`, 'errors.unknown'])}
-          </Text>
+          {/* ReadOnlyNotice already states this cause. */}
+          {errorCode !== 'thread_read_only' && (
+            <Text variant="caption" role="alert" align="right">
+              {t([`errors.codes.${errorCode}`, 'errors.unknown'])}
+            </Text>
+          )}
           <Row gap="lg">
             <Button variant="link" label={t('ui.discard')} onPress={() => removeMessage(id)} />
             <Button variant="link" label={t('ui.retry')} onPress={() => retryMessage(message)} />

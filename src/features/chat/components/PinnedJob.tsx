@@ -58,5 +58,5 @@ export function PinnedJob({ thread }: { thread: Thread }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.xl, paddingVertical: spacing.sm + spacing.xxs },
+  card: { paddingVertical: spacing.sm + spacing.xxs },
 });
