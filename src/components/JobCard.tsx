@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Column, Divider, Row, Text } from '@/components/ui';
-import type { JobSummary } from '@/types/api';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { JobSummary, User } from '@/types/api';
 import { formatDate } from '@/utils/dates';
+import { formatDistance, getDistanceKm } from '@/utils/distance';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatJobTimes } from '@/utils/times';
@@ -14,12 +16,17 @@ interface JobCardProps {
   badge?: ReactNode;
   /** The badge's text for screen readers, which read the card as one element. */
   badgeLabel?: string;
-  /** Ends the line of venue and town, such as a distance. */
+  /** Ends the line of venue and town. For a performer it defaults to the distance from home. */
   detail?: string | null;
   /** An agreed fee, shown instead of the posted one. */
   feeMinor?: number;
   showDate?: boolean;
   onPress: () => void;
+}
+
+function formatDistanceFromHome(job: JobSummary, user: User): string {
+  const home = { lat: user.homeLat, lng: user.homeLng };
+  return formatDistance(getDistanceKm(home, job.venueSnapshot), user.distanceUnit);
 }
 
 export function JobCard({
@@ -31,11 +38,12 @@ export function JobCard({
   showDate,
   onPress,
 }: JobCardProps): ReactElement {
+  const user = useCurrentUser();
   const details = joinDetails([
     showDate && formatDate(job.date),
     job.venueSnapshot.name,
     job.venueSnapshot.town,
-    detail,
+    detail ?? (job.bookerId !== user.id && formatDistanceFromHome(job, user)),
   ]);
   const times = formatJobTimes(job);
   const fee = formatMoney(feeMinor, job.currency);
