@@ -2,7 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 const MONDAY = 1;
 
-export function getLocaleTag(): string {
+function getLocaleTag(): string {
   return getLocales()[0].languageTag;
 }
 

@@ -18,7 +18,7 @@ export function formatTime(time: string): string {
   return uses24HourClock() ? time : dayjs(parseLocalTime(time)).format('h:mma');
 }
 
-export function formatTimeRange(startTime: string, endTime: string): string {
+function formatTimeRange(startTime: string, endTime: string): string {
   return `${formatTime(startTime)}–${formatTime(endTime)}`;
 }
 

@@ -4,9 +4,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { ChipSelect, type ChipSelectProps } from './ChipSelect';
 import { DateField, type DateFieldProps } from './DateField';
 import { MoneyField, type MoneyFieldProps } from './MoneyField';
-import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
-import { TimeField, type TimeFieldProps } from './TimeField';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -14,7 +12,7 @@ interface Binding<Values extends FieldValues, Output> {
 }
 
 type BoundProps<Props, Values extends FieldValues, Output> = Binding<Values, Output> &
-  Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'onValueChange'>;
+  Omit<Props, 'value' | 'onChange' | 'onChangeText'>;
 
 function useTextBinding<Values extends FieldValues, Output>(
   binding: Binding<Values, Output>,
@@ -63,27 +61,10 @@ export function FormDateField<Values extends FieldValues, Output>({
   return <DateField {...usePickerBinding({ control, name })} {...props} />;
 }
 
-export function FormTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<TimeFieldProps, Values, Output>): ReactElement {
-  return <TimeField {...usePickerBinding({ control, name })} {...props} />;
-}
-
 export function FormChipSelect<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: BoundProps<ChipSelectProps<string | number>, Values, Output>): ReactElement {
   return <ChipSelect {...usePickerBinding({ control, name })} {...props} />;
-}
-
-export function FormSwitchRow<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<SwitchRowProps, Values, Output>): ReactElement {
-  const { value, onChange } = usePickerBinding({ control, name });
-  return <SwitchRow value={value} onValueChange={onChange} {...props} />;
 }

@@ -16,31 +16,20 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { DetailScreen } from './DetailScreen';
-export { DetailSkeleton } from './DetailSkeleton';
 export { DiscardSheet } from './DiscardSheet';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
-export { ErrorState } from './ErrorState';
 export { FactRow } from './FactRow';
 export { Field } from './Field';
 export { FieldButton } from './FieldButton';
 export { FieldError } from './FieldError';
-export {
-  FormChipSelect,
-  FormDateField,
-  FormMoneyField,
-  FormSwitchRow,
-  FormTextField,
-  FormTimeField,
-} from './formFields';
+export { FormChipSelect, FormDateField, FormMoneyField, FormTextField } from './formFields';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
-export { MoneyField } from './MoneyField';
 export { MonthCalendar } from './MonthCalendar';
 export { Notice } from './Notice';
-export { OfflineBanner } from './OfflineBanner';
 export { Overline } from './Overline';
 export { PagedList } from './PagedList';
 export { Pressable } from './Pressable';

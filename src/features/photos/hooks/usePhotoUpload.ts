@@ -6,7 +6,7 @@ import type { Photo } from '@/types/api';
 
 import type { LocalPhoto } from '../pickPhoto';
 
-export type PhotoUpload = ApiMutation<Photo, LocalPhoto> & {
+type PhotoUpload = ApiMutation<Photo, LocalPhoto> & {
   /** A fraction from 0 to 1. */
   progress: number;
 };
