@@ -5,5 +5,5 @@ import { BookingScreen } from '@/features/bookings/BookingScreen';
 
 export default function BookingRoute(): ReactElement {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
-  return <BookingScreen bookingId={bookingId} />;
+  return <BookingScreen key={bookingId} bookingId={bookingId} />;
 }

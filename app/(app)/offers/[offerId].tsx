@@ -5,5 +5,5 @@ import { OfferScreen } from '@/features/offers/OfferScreen';
 
 export default function OfferRoute(): ReactElement {
   const { offerId } = useLocalSearchParams<{ offerId: string }>();
-  return <OfferScreen offerId={offerId} />;
+  return <OfferScreen key={offerId} offerId={offerId} />;
 }

@@ -17,7 +17,7 @@ export function OfferScreen({ offerId }: { offerId: string }): ReactElement {
     <QueryScreen query={query} title={t('offers.title')} goneTitle={t('offers.goneTitle')}>
       {(offer) =>
         offer.performerId === user.id ? (
-          <ReceivedOffer key={offer.id} offer={offer} onRefresh={query.refetch} />
+          <ReceivedOffer offer={offer} onRefresh={query.refetch} />
         ) : (
           <SentOffer offer={offer} onRefresh={query.refetch} />
         )

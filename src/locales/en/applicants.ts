@@ -30,6 +30,7 @@ export const applicants = {
   noBookings: 'No bookings yet',
   message: 'Message {{name}}',
   offer: 'Make offer',
+  compactOffer: 'Offer',
   offerLabel: 'Make offer to {{name}}',
   unavailable: 'No longer free at this time',
   viewOffer: 'View offer',

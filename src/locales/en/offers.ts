@@ -68,7 +68,7 @@ export const offers = {
     pay: 'Pay {{fee}}',
     retryPayment: 'Retry payment',
     unpaid: "{{name}} can't accept until you've paid the fee.",
-    paymentFailed: '{{reason}} No money was taken.',
+    paymentFailed: "{{reason}} No money was taken, and {{name}} can't accept until you've paid.",
     paymentPending:
       "We're confirming your payment. You don't need to pay again, and {{name}} can accept as soon as it clears.",
     sent: 'Fee held. Offer sent to {{name}}.',
@@ -92,12 +92,12 @@ export const offers = {
   queue: {
     title: "Who we're asking",
     endedTitle: 'Who we asked',
-    notReached: 'Not needed',
+    notReached: 'Not asked',
     skippedReason: 'No longer available',
     statuses: {
       waiting: 'In line',
       skipped: 'Skipped',
-      pending: 'Has the offer',
+      pending: 'Deciding',
       accepted: 'Accepted',
       declined: 'Declined',
       expired: 'Expired',

@@ -5,5 +5,5 @@ import { ApplicantsScreen } from '@/features/applicants/ApplicantsScreen';
 
 export default function ApplicantsRoute(): ReactElement {
   const { jobId, performerId } = useLocalSearchParams<{ jobId: string; performerId?: string }>();
-  return <ApplicantsScreen jobId={jobId} requestedPerformerId={performerId} />;
+  return <ApplicantsScreen key={jobId} jobId={jobId} requestedPerformerId={performerId} />;
 }

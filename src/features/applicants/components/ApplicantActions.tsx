@@ -8,6 +8,7 @@ import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { DeclineButton } from './DeclineButton';
 
 export interface ApplicantProps {
@@ -19,6 +20,7 @@ export interface ApplicantProps {
 export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): ReactElement {
   const { t } = useTranslation();
   const { openThread, isOpening } = useOpenThread();
+  const isCompact = useIsCompactLayout();
   const { performer, application, group, allowedActions } = applicant;
   const name = performer.displayName;
   const canOffer = allowedActions.includes('offer');
@@ -42,7 +44,7 @@ export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): R
       {allowedActions.includes('decline') && <DeclineButton jobId={job.id} applicant={applicant} />}
       {(canOffer || isAnotherOfferPending) && (
         <Button
-          label={t('applicants.offer')}
+          label={isCompact ? t('applicants.compactOffer') : t('applicants.offer')}
           accessibilityLabel={t('applicants.offerLabel', { name })}
           size="small"
           flex

@@ -8,6 +8,7 @@ import type { UserSummary } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { ApplicantActions, type ApplicantProps } from './ApplicantActions';
 import { ApplicantBadge } from './ApplicantBadge';
 
@@ -21,12 +22,17 @@ function formatBookingCounts({
 
 export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): ReactElement {
   const { performer, application, group } = applicant;
+  const isCompact = useIsCompactLayout();
+  const badge = <ApplicantBadge applicant={applicant} />;
   const identity = (
-    <UserRow
-      user={performer}
-      trailing={<ApplicantBadge applicant={applicant} />}
-      onPress={() => router.push(`/users/${performer.id}`)}
-    />
+    <>
+      <UserRow
+        user={performer}
+        trailing={!isCompact && badge}
+        onPress={() => router.push(`/users/${performer.id}`)}
+      />
+      {isCompact && badge}
+    </>
   );
 
   if (group === 'closed') return <Card>{identity}</Card>;

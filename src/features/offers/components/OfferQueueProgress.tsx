@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, ListRow, Overline, Row, RowGroup, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import type { OfferQueueEntry, OfferQueueStatus } from '@/types/api';
+import { getFirstName } from '@/utils/text';
 
 interface OfferQueueProgressProps {
   queue: readonly OfferQueueEntry[];
@@ -32,7 +33,7 @@ export function OfferQueueProgress({ queue, isRunning }: OfferQueueProgressProps
         {queue.map((entry, index) => (
           <ListRow
             key={entry.performer.id}
-            label={entry.performer.displayName}
+            label={getFirstName(entry.performer.displayName)}
             description={entry.status === 'skipped' ? t('offers.queue.skippedReason') : undefined}
             leading={
               <Row gap="sm">

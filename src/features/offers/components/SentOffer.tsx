@@ -36,11 +36,6 @@ export function SentOffer({ offer, onRefresh }: OfferViewProps): ReactElement {
       viewerRole="booker"
       footer={<SentOfferActions offer={offer} />}
     >
-      {stage === 'payment_failed' && (
-        <Notice variant="filled" tone="danger">
-          {t('offers.booker.paymentFailed', { reason: offer.paymentFailureReason })}
-        </Notice>
-      )}
       {stage === 'payment_pending' && (
         <Notice variant="filled" icon={Clock}>
           {t('offers.booker.paymentPending', { name })}

@@ -57,7 +57,13 @@ function PendingOfferActions({ offer }: { offer: Offer }): ReactElement {
     <>
       {canPay && (
         <>
-          <Notice>{t('offers.booker.unpaid', { name })}</Notice>
+          {offer.paymentFailureReason ? (
+            <Notice variant="filled" tone="danger">
+              {t('offers.booker.paymentFailed', { name, reason: offer.paymentFailureReason })}
+            </Notice>
+          ) : (
+            <Notice>{t('offers.booker.unpaid', { name })}</Notice>
+          )}
           <Button
             label={
               offer.paymentStatus === 'failed'
