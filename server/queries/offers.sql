@@ -4,6 +4,9 @@ SELECT * FROM offers WHERE id = @id;
 -- name: GetPendingOffer :one
 SELECT * FROM offers WHERE job_id = @job_id AND status = 'pending';
 
+-- name: GetPendingOfferByBooking :one
+SELECT * FROM offers WHERE booking_id = @booking_id AND status = 'pending';
+
 -- name: GetOfferState :one
 -- Returns the offer to its two parties, with the latest payment and the state of its offer queue.
 SELECT sqlc.embed(offers), sqlc.embed(jobs),

@@ -9,11 +9,11 @@ RETURNING *;
 -- name: HasActivePayment :one
 SELECT EXISTS (SELECT FROM payments WHERE booking_id = @booking_id AND status <> 'failed');
 
--- name: SetPaymentHeld :one
-UPDATE payments SET status = 'held', provider_ref = @provider_ref WHERE id = @id RETURNING *;
+-- name: SetPaymentHeld :exec
+UPDATE payments SET status = 'held', provider_ref = @provider_ref WHERE id = @id;
 
--- name: SetPaymentFailed :one
-UPDATE payments SET status = 'failed', settlement_type = NULL, failure_reason = @failure_reason::text WHERE id = @id RETURNING *;
+-- name: SetPaymentFailed :exec
+UPDATE payments SET status = 'failed', settlement_type = NULL, failure_reason = @failure_reason::text WHERE id = @id;
 
 -- name: SetPaymentPayee :one
 UPDATE payments SET payee_id = @payee_id::uuid WHERE booking_id = @booking_id AND status = 'held' RETURNING id;
@@ -23,24 +23,31 @@ UPDATE payments SET settlement_type = @settlement_type::settlement_type
 WHERE booking_id = @booking_id AND status <> 'failed' AND settlement_type IS NULL
 RETURNING *;
 
--- name: ConvertReleaseToRefund :one
-UPDATE payments SET settlement_type = 'refund' WHERE id = @id RETURNING *;
+-- name: ConvertReleaseToRefund :exec
+UPDATE payments SET settlement_type = 'refund', failure_reason = NULL WHERE id = @id;
 
 -- name: SetSettlementFailure :exec
 UPDATE payments SET failure_reason = @failure_reason::text WHERE id = @id;
 
 -- name: SetPaymentSettled :exec
-UPDATE payments SET status = @status, settled_at = @settled_at::timestamptz, failure_reason = NULL WHERE id = @id;
+UPDATE payments
+SET status = @status, settlement_type = @settlement_type, settled_at = @settled_at::timestamptz, failure_reason = NULL
+WHERE id = @id;
+
+-- name: ClearReleaseFailures :exec
+UPDATE payments SET failure_reason = NULL
+WHERE payee_id = @payee_id::uuid AND status = 'held' AND settlement_type = 'release';
 
 -- name: ListDueReleaseIDs :many
 SELECT id FROM payments WHERE payee_id = @payee_id::uuid AND status = 'held' AND settlement_type = 'release';
 
 -- name: SumForfeitedPayouts :many
--- What a payee without a payout account is owed, or has earned with a booking that has started.
+-- What a payee without a working payout account is owed, or has earned with a booking that has started.
 SELECT sum(payments.amount_minor)::bigint AS amount_minor, payments.currency FROM payments
 JOIN users ON users.id = payments.payee_id
 JOIN jobs ON jobs.id = payments.job_id
-WHERE users.id = @payee_id AND users.payout_account_id IS NULL AND payments.status = 'held'
+WHERE users.id = @payee_id AND payments.status = 'held'
+    AND (users.payout_account_id IS NULL OR payments.failure_reason IS NOT NULL)
     AND (payments.settlement_type = 'release' OR (payments.settlement_type IS NULL AND jobs.starts_at <= @now))
 GROUP BY payments.currency
 ORDER BY payments.currency;

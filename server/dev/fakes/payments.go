@@ -69,10 +69,17 @@ func (p *PaymentsService) Close() {
 
 // SetNextOutcome sets the outcome of the next call of operationType. Later calls succeed.
 // failureReason applies to PaymentFailure and has a default.
-func (p *PaymentsService) SetNextOutcome(operationType PaymentOperationType, outcome PaymentOutcome, failureReason string) {
+func (p *PaymentsService) SetNextOutcome(
+	operationType PaymentOperationType,
+	outcome PaymentOutcome,
+	failureReason string,
+) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.nextFaults[operationType] = paymentFault{outcome: outcome, failureReason: cmp.Or(failureReason, defaultFailureReason)}
+	p.nextFaults[operationType] = paymentFault{
+		outcome:       outcome,
+		failureReason: cmp.Or(failureReason, defaultFailureReason),
+	}
 }
 
 // Hold implements payments.PaymentsService.
@@ -81,7 +88,11 @@ func (p *PaymentsService) Hold(ctx context.Context, request payments.TransferReq
 }
 
 // Release implements payments.PaymentsService.
-func (p *PaymentsService) Release(ctx context.Context, request payments.TransferRequest, providerRef, payoutAccountID string) error {
+func (p *PaymentsService) Release(
+	ctx context.Context,
+	request payments.TransferRequest,
+	providerRef, payoutAccountID string,
+) error {
 	if payoutAccountID == "" {
 		return &payments.DeclinedError{Reason: "The payout account is missing."}
 	}
@@ -139,7 +150,11 @@ func (p *PaymentsService) takeFault(operationType PaymentOperationType) paymentF
 	return fault
 }
 
-func newTransfer(operationType PaymentOperationType, request payments.TransferRequest, providerRef string) PaymentOperation {
+func newTransfer(
+	operationType PaymentOperationType,
+	request payments.TransferRequest,
+	providerRef string,
+) PaymentOperation {
 	return PaymentOperation{
 		IdempotencyKey: request.IdempotencyKey,
 		Type:           operationType,

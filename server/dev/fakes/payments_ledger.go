@@ -44,63 +44,13 @@ type PaymentOperation struct {
 	FailureReason string `json:"failureReason,omitempty"`
 }
 
-// PaymentTotals sums the ledger in one currency. HeldMinor excludes what has been settled.
-type PaymentTotals struct {
-	Currency      string `json:"currency"`
-	HeldMinor     int64  `json:"heldMinor"`
-	ReleasedMinor int64  `json:"releasedMinor"`
-	RefundedMinor int64  `json:"refundedMinor"`
-}
-
 // ListOperations returns the operations that took effect, oldest first.
 func (p *PaymentsService) ListOperations(ctx context.Context) ([]PaymentOperation, error) {
-	rows, _ := p.pool.Query(ctx, "SELECT "+ledgerColumns+" FROM dev_payment_operations WHERE failure_reason = '' ORDER BY sequence")
+	rows, _ := p.pool.Query(
+		ctx,
+		"SELECT "+ledgerColumns+" FROM dev_payment_operations WHERE failure_reason = '' ORDER BY sequence",
+	)
 	return pgx.CollectRows(rows, pgx.RowToStructByPos[PaymentOperation])
-}
-
-// GetTotals returns the provider's totals, ordered by currency.
-func (p *PaymentsService) GetTotals(ctx context.Context) ([]PaymentTotals, error) {
-	rows, _ := p.pool.Query(ctx, `
-		SELECT currency,
-			sum(CASE type WHEN 'hold' THEN amount_minor ELSE -amount_minor END),
-			coalesce(sum(amount_minor) FILTER (WHERE type = 'release'), 0),
-			coalesce(sum(amount_minor) FILTER (WHERE type = 'refund'), 0)
-		FROM dev_payment_operations
-		WHERE failure_reason = '' AND type <> 'add_payout'
-		GROUP BY currency ORDER BY currency`)
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[PaymentTotals])
-}
-
-// GetServerTotals sums the server's payments table. With no task left, it must equal GetTotals.
-func (p *PaymentsService) GetServerTotals(ctx context.Context) ([]PaymentTotals, error) {
-	rows, _ := p.pool.Query(ctx, `
-		SELECT currency,
-			coalesce(sum(amount_minor) FILTER (WHERE status = 'held'), 0),
-			coalesce(sum(amount_minor) FILTER (WHERE status = 'released'), 0),
-			coalesce(sum(amount_minor) FILTER (WHERE status = 'refunded'), 0)
-		FROM payments
-		WHERE status IN ('held', 'released', 'refunded')
-		GROUP BY currency ORDER BY currency`)
-	return pgx.CollectRows(rows, pgx.RowToStructByPos[PaymentTotals])
-}
-
-// ImportSeededPayments adds the holds and settlements of payments that seed data inserted with a
-// provider_ref of the form seed_<unique text>. A hold that the ledger already has is left alone.
-func (p *PaymentsService) ImportSeededPayments(ctx context.Context) error {
-	_, err := p.pool.Exec(ctx, `
-		INSERT INTO dev_payment_operations (`+ledgerColumns+`)
-		SELECT id || ':' || operation.type, operation.type, provider_ref, booking_id, operation.user_id, amount_minor, currency, ''
-		FROM payments, LATERAL (VALUES
-			('hold', payer_id, status IN ('held', 'released', 'refunded')),
-			('release', payee_id, status = 'released'),
-			('refund', payer_id, status = 'refunded')
-		) AS operation (type, user_id, took_effect)
-		WHERE operation.took_effect AND starts_with(provider_ref, 'seed_')
-			AND NOT EXISTS (SELECT FROM dev_payment_operations AS ledger WHERE ledger.provider_ref = payments.provider_ref)`)
-	if err != nil {
-		return fmt.Errorf("import seeded payments: %w", err)
-	}
-	return nil
 }
 
 func openLedger(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {

@@ -32,7 +32,8 @@ func (u *User) CancelBooking(bookingID uuid.UUID) api.Booking {
 }
 
 func (u *User) TryCancelBookingWithSuggestion(bookingID, replacementID uuid.UUID) *Response {
-	return u.Read(u.API.CancelBooking(u.T.Context(), bookingID, api.CancelBookingRequest{SuggestedPerformerID: &replacementID}))
+	request := api.CancelBookingRequest{SuggestedPerformerID: &replacementID}
+	return u.Read(u.API.CancelBooking(u.T.Context(), bookingID, request))
 }
 
 func (u *User) TryMarkEnRoute(bookingID uuid.UUID) *Response {
@@ -44,7 +45,8 @@ func (u *User) MarkEnRoute(bookingID uuid.UUID) api.Booking {
 }
 
 func (u *User) TryOpenDispute(bookingID uuid.UUID, description string) *Response {
-	return u.Read(u.API.OpenDispute(u.T.Context(), bookingID, api.OpenDisputeRequest{Reason: api.DisputeReasonNoShow, Description: &description}))
+	request := api.OpenDisputeRequest{Reason: api.DisputeReasonNoShow, Description: &description}
+	return u.Read(u.API.OpenDispute(u.T.Context(), bookingID, request))
 }
 
 func (u *User) OpenDispute(bookingID uuid.UUID, description string) api.Booking {
@@ -81,4 +83,8 @@ func (u *User) TryRateBooking(bookingID uuid.UUID, stars int32) *Response {
 
 func (u *User) RateBooking(bookingID uuid.UUID, stars int32) api.Rating {
 	return Decode[api.Rating](u.TryRateBooking(bookingID, stars))
+}
+
+func (u *User) GetDeletionPreview() api.DeletionPreview {
+	return Decode[api.DeletionPreview](u.Read(u.API.GetDeletionPreview(u.T.Context())))
 }

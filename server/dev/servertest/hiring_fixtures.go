@@ -37,6 +37,11 @@ func (s *Server) CreateApplication(options JobOptions) Application {
 	return Application{Application: performer.Apply(booker.CreateJob(options).ID), Booker: booker, Performer: performer}
 }
 
+// TryCreateOffer makes the booker offer the job to the applicant.
+func (a Application) TryCreateOffer(edits ...func(*api.OfferRequest)) *Response {
+	return a.Booker.TryCreateOffer(a.JobID, a.PerformerID, edits...)
+}
+
 // CreateOffer continues from CreateApplication to an unpaid offer.
 func (s *Server) CreateOffer(options JobOptions) Offer {
 	application := s.CreateApplication(options)

@@ -11,7 +11,12 @@ import (
 func (u *User) TryCreateOffer(jobID, performerID uuid.UUID, edits ...func(*api.OfferRequest)) *Response {
 	job, err := u.Server.Database.GetJob(u.T.Context(), jobID)
 	require.NoError(u.T, err)
-	request := api.OfferRequest{ID: uuid.New(), PerformerID: performerID, FeeMinor: job.FeeMinor, JobVersion: job.Version}
+	request := api.OfferRequest{
+		ID:          uuid.New(),
+		PerformerID: performerID,
+		FeeMinor:    job.FeeMinor,
+		JobVersion:  job.Version,
+	}
 	for _, editRequest := range edits {
 		editRequest(&request)
 	}

@@ -30,7 +30,12 @@ func (u *User) GetPayment(bookingID uuid.UUID) api.Payment {
 
 // TrySetPayoutAccount sends valid bank details whose account number ends in 5678.
 func (u *User) TrySetPayoutAccount(edits ...func(*api.PayoutAccountRequest)) *Response {
-	request := api.PayoutAccountRequest{ID: uuid.New(), AccountHolder: u.DisplayName, AccountNumber: "12345678", BankCode: new("20-00-00")}
+	request := api.PayoutAccountRequest{
+		ID:            uuid.New(),
+		AccountHolder: u.DisplayName,
+		AccountNumber: "12345678",
+		BankCode:      new("20-00-00"),
+	}
 	for _, editRequest := range edits {
 		editRequest(&request)
 	}

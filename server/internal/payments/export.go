@@ -31,7 +31,11 @@ var formulaPattern = regexp.MustCompile(`(^|[;\t\r\n])([\p{Zs}"]*[=+\-@＝＋－
 
 // ExportPayments returns as CSV the payments of userID for the jobs in a date range. Attempts that
 // moved no money are left out.
-func (s *Service) ExportPayments(ctx context.Context, userID uuid.UUID, params api.ExportPaymentsParams) (*bytes.Buffer, error) {
+func (s *Service) ExportPayments(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ExportPaymentsParams,
+) (*bytes.Buffer, error) {
 	if params.DateTo.Before(params.DateFrom.Time) {
 		return nil, apperror.NewFieldError("dateTo", api.FieldErrorCodeNotAfterStart, "must not be before dateFrom")
 	}

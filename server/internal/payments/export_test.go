@@ -46,8 +46,14 @@ func TestExportWritesUTF8CSVWithAHeader(t *testing.T) {
 	response := tryExport(booking.Performer, "2027-06-01", "2027-06-30")
 
 	expected := "\ufeffJob date,Job,Venue,Type,Booker,Performer,Amount,Currency,Status,Paid (UTC),Settled (UTC),Reference\r\n" +
-		fmt.Sprintf("2027-06-04,%s,%s,earned,%s,%s,150.40,GBP,released,2027-06-01 12:00:00,2027-06-05 15:00:00,%s\r\n",
-			payment.JobTitle, payment.VenueName, payment.PayerName, *payment.PayeeName, payment.ProviderRef)
+		fmt.Sprintf(
+			"2027-06-04,%s,%s,earned,%s,%s,150.40,GBP,released,2027-06-01 12:00:00,2027-06-05 15:00:00,%s\r\n",
+			payment.JobTitle,
+			payment.VenueName,
+			payment.PayerName,
+			*payment.PayeeName,
+			payment.ProviderRef,
+		)
 	require.Equal(t, expected, string(response.Body))
 }
 
@@ -72,7 +78,9 @@ func TestExportRefusesAReversedRange(t *testing.T) {
 }
 
 func TestExportRespectsTheCurrencyExponent(t *testing.T) {
-	record := exportEditedJob(servertest.New(t), func(request *api.JobRequest) { request.FeeMinor, request.Currency = 15000, new("JPY") })
+	record := exportEditedJob(servertest.New(t), func(request *api.JobRequest) {
+		request.FeeMinor, request.Currency = 15000, new("JPY")
+	})
 
 	require.Equal(t, "15000", record[amountColumn])
 }

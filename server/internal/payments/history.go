@@ -24,7 +24,11 @@ func (s *Service) GetPayment(ctx context.Context, userID, paymentID uuid.UUID) (
 }
 
 // ListPayments returns the payments that userID made or earned, newest first.
-func (s *Service) ListPayments(ctx context.Context, userID uuid.UUID, params api.ListPaymentsParams) (api.PaymentPage, error) {
+func (s *Service) ListPayments(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ListPaymentsParams,
+) (api.PaymentPage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.NewestFirst)
 	if err != nil {
 		return api.PaymentPage{}, err
@@ -69,12 +73,15 @@ func toPayment(detail db.PaymentDetail, viewerID uuid.UUID) api.Payment {
 		CreatedAt:             detail.CreatedAt,
 		SettledAt:             detail.SettledAt,
 	}
-	isPayee := viewerID != detail.PayerID
-	if isPayee {
+	if viewerID != detail.PayerID {
 		payment.Direction = api.PaymentDirectionEarned
 	}
-	// A refusal describes the payee's account for a release, and the payer's card otherwise.
-	if isPayee == (convert.ValueOrZero(detail.SettlementType) == db.SettlementTypeRelease) {
+	// A failure reason describes the payee's account for a release, and the payer's card otherwise.
+	declinedUserID := detail.PayerID
+	if convert.ValueOrZero(detail.SettlementType) == db.SettlementTypeRelease {
+		declinedUserID = *detail.PayeeID
+	}
+	if viewerID == declinedUserID {
 		payment.FailureReason = detail.FailureReason
 	}
 	if detail.PayeeID != nil && detail.SettlementType == nil && !detail.Disputed {

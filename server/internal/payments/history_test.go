@@ -32,8 +32,10 @@ func TestPaymentDescribesTheJobAndBothParties(t *testing.T) {
 		ID: booking.PaymentID, BookingID: booking.ID, JobID: booking.JobID,
 		JobTitle: booking.Job.Title, VenueName: booking.Job.VenueSnapshot.Name, JobDate: booking.Job.Date,
 		Direction: api.PaymentDirectionEarned, AmountMinor: booking.FeeMinor, Currency: "GBP",
-		Status: api.PaymentStatusReleased, SettlementType: new(api.SettlementTypeRelease), ProviderRef: payment.ProviderRef,
-		PayerName: booking.Booker.DisplayName, PayeeName: &booking.Performer.DisplayName,
+		Status:         api.PaymentStatusReleased,
+		SettlementType: new(api.SettlementTypeRelease),
+		ProviderRef:    payment.ProviderRef,
+		PayerName:      booking.Booker.DisplayName, PayeeName: &booking.Performer.DisplayName,
 		CreatedAt: servertest.StartTime, SettledAt: new(booking.EndsAt.Add(24 * time.Hour)),
 	}, payment)
 }

@@ -12,7 +12,6 @@ import (
 	"understudy/server/internal/db"
 	"understudy/server/internal/notifications"
 	"understudy/server/internal/postgres"
-	"understudy/server/internal/realtime"
 )
 
 // reconciliationDelay lets the request that created a payment finish its own provider call.
@@ -46,7 +45,7 @@ func (s *Service) CreatePayment(ctx context.Context, tx *postgres.Tx, job db.Job
 	return payment, tx.EnqueueDelayedTask(ctx, processTask{PaymentID: payment.ID}, reconciliationDelay)
 }
 
-// HoldPayment asks the provider to hold a pending payment, and returns the payment as held or failed.
+// HoldPayment asks the provider to hold a pending payment, and returns the payment with its outcome.
 func (s *Service) HoldPayment(ctx context.Context, payment db.Payment) (db.Payment, error) {
 	providerCtx, cancel := context.WithTimeout(ctx, providerTimeout)
 	defer cancel()
@@ -56,58 +55,51 @@ func (s *Service) HoldPayment(ctx context.Context, payment db.Payment) (db.Payme
 		return payment, fmt.Errorf("hold payment %s: %w: %w", payment.ID, ErrHoldUnconfirmed, err)
 	}
 
-	return postgres.RunTxValue(ctx, s.database, func(tx *postgres.Tx) (db.Payment, error) {
-		payment, err := lockPayment(ctx, tx, payment)
-		if err != nil || payment.Status != db.PaymentStatusPending {
-			return payment, err
-		}
+	err = s.updatePayment(ctx, payment, func(tx *postgres.Tx, _ db.Payment) error {
 		if isDeclined {
-			payment, err = tx.SetPaymentFailed(ctx, db.SetPaymentFailedParams{ID: payment.ID, FailureReason: decline.Reason})
-		} else {
-			payment, err = tx.SetPaymentHeld(ctx, db.SetPaymentHeldParams{ID: payment.ID, ProviderRef: providerRef})
+			return recordHoldFailure(ctx, tx, payment, decline.Reason)
 		}
-		if err != nil {
-			return payment, fmt.Errorf("record hold: %w", err)
-		}
-		if err := notifyHoldOutcome(ctx, tx, payment); err != nil {
-			return payment, err
-		}
-		return payment, realtime.PublishJobUpdated(ctx, tx, payment.JobID)
+		return recordHold(ctx, tx, payment, providerRef)
 	})
+	if err != nil {
+		return payment, fmt.Errorf("record hold of payment %s: %w", payment.ID, err)
+	}
+	return s.database.GetPayment(ctx, payment.ID)
 }
 
-// notifyHoldOutcome tells the booker that a pending offer is still unpaid, or its recipient that
-// it has been paid late.
-func notifyHoldOutcome(ctx context.Context, tx *postgres.Tx, payment db.Payment) error {
-	offer, err := tx.GetPendingOffer(ctx, payment.JobID)
-	if postgres.IsNoRows(err) {
-		return nil
-	}
-	if err != nil || offer.BookingID != payment.BookingID {
+// recordHold also tells the recipient of a pending offer that was paid late.
+func recordHold(ctx context.Context, tx *postgres.Tx, payment db.Payment, providerRef string) error {
+	if err := tx.SetPaymentHeld(ctx, db.SetPaymentHeldParams{ID: payment.ID, ProviderRef: providerRef}); err != nil {
 		return err
 	}
-	notification := newNotification(api.NotificationTypePaymentFailed, payment)
-	notification.RefType, notification.RefID = api.NotificationRefTypeOffer, offer.ID
-	if payment.Status == db.PaymentStatusFailed {
-		return notifications.Create(ctx, tx, notification, payment.PayerID)
+	offer, err := postgres.MapOptional(tx.GetPendingOfferByBooking(ctx, payment.BookingID))
+	if err != nil {
+		return fmt.Errorf("get pending offer: %w", err)
 	}
-	if tx.Now.Sub(offer.CreatedAt) < lateHoldThreshold {
+	if offer == nil || tx.Now.Sub(offer.CreatedAt) < lateHoldThreshold {
 		return nil
 	}
-	notification.Type, notification.ActorID = api.NotificationTypeOfferReceived, &payment.PayerID
-	notification.Parameters.DeadlineAt, notification.Parameters.IsPaidLate = &offer.ExpiresAt, true
+	notification := newNotification(api.NotificationTypeOfferReceived, payment)
+	notification.RefType, notification.RefID = api.NotificationRefTypeOffer, offer.ID
+	notification.ActorID = &payment.PayerID
+	notification.Parameters.DeadlineAt = &offer.ExpiresAt
+	notification.Parameters.IsPaidLate = true
 	return notifications.Create(ctx, tx, notification, offer.PerformerID)
 }
 
-// lockPayment locks the payee, if any, and the job of payment, and returns its current row.
-func lockPayment(ctx context.Context, tx *postgres.Tx, payment db.Payment) (db.Payment, error) {
-	if payment.PayeeID != nil {
-		if _, err := tx.LockUser(ctx, *payment.PayeeID); err != nil {
-			return payment, fmt.Errorf("lock payee of payment %s: %w", payment.ID, err)
-		}
+// recordHoldFailure also tells the booker if their offer is still pending, and so unpaid.
+func recordHoldFailure(ctx context.Context, tx *postgres.Tx, payment db.Payment, reason string) error {
+	if err := tx.SetPaymentFailed(ctx, db.SetPaymentFailedParams{ID: payment.ID, FailureReason: reason}); err != nil {
+		return err
 	}
-	if _, err := tx.LockJob(ctx, payment.JobID); err != nil {
-		return payment, fmt.Errorf("lock job of payment %s: %w", payment.ID, err)
+	offer, err := postgres.MapOptional(tx.GetPendingOfferByBooking(ctx, payment.BookingID))
+	if err != nil {
+		return fmt.Errorf("get pending offer: %w", err)
 	}
-	return tx.GetPayment(ctx, payment.ID)
+	if offer == nil {
+		return nil
+	}
+	notification := newNotification(api.NotificationTypePaymentFailed, payment)
+	notification.RefType, notification.RefID = api.NotificationRefTypeOffer, offer.ID
+	return notifications.Create(ctx, tx, notification, payment.PayerID)
 }

@@ -51,7 +51,8 @@ func TestDeclinedPaymentReturnsTheLatestReason(t *testing.T) {
 	offer := createOfferWithDeclinedPayment(server)
 	server.Payments.SetNextOutcome(fakes.PaymentHold, fakes.PaymentFailure, "Card expired.")
 
-	refusal := offer.Booker.TryPayOffer(offer.ID).RequireError(http.StatusUnprocessableEntity, api.ErrorCodePaymentFailed)
+	refusal := offer.Booker.TryPayOffer(offer.ID).
+		RequireError(http.StatusUnprocessableEntity, api.ErrorCodePaymentFailed)
 
 	require.Equal(t, new("Card expired."), refusal.Reason)
 	require.Equal(t, refusal.Reason, offer.Booker.GetOffer(offer.ID).PaymentFailureReason)

@@ -26,7 +26,11 @@ var (
 
 // SetPayoutAccount sends bank details to the provider, keeps the account's id and last four
 // digits, and enqueues the releases that were waiting for them.
-func (s *Service) SetPayoutAccount(ctx context.Context, userID uuid.UUID, body api.PayoutAccountRequest) (api.User, error) {
+func (s *Service) SetPayoutAccount(
+	ctx context.Context,
+	userID uuid.UUID,
+	body api.PayoutAccountRequest,
+) (api.User, error) {
 	request, err := newPayoutAccountRequest(userID, body)
 	if err != nil {
 		return api.User{}, err
@@ -39,9 +43,16 @@ func (s *Service) SetPayoutAccount(ctx context.Context, userID uuid.UUID, body a
 		if _, err := profiles.LockActiveUser(ctx, tx, userID); err != nil {
 			return api.User{}, err
 		}
-		lastFour := request.AccountNumber[len(request.AccountNumber)-4:]
-		if err := tx.SetPayoutAccount(ctx, db.SetPayoutAccountParams{ID: userID, AccountID: accountID, LastFour: lastFour}); err != nil {
+		err := tx.SetPayoutAccount(ctx, db.SetPayoutAccountParams{
+			ID:        userID,
+			AccountID: accountID,
+			LastFour:  request.AccountNumber[len(request.AccountNumber)-4:],
+		})
+		if err != nil {
 			return api.User{}, fmt.Errorf("set payout account of user %s: %w", userID, err)
+		}
+		if err := tx.ClearReleaseFailures(ctx, userID); err != nil {
+			return api.User{}, fmt.Errorf("clear release failures of user %s: %w", userID, err)
 		}
 		if err := enqueueDueReleases(ctx, tx, userID); err != nil {
 			return api.User{}, err
@@ -67,7 +78,11 @@ func (s *Service) addPayoutAccount(ctx context.Context, request PayoutAccountReq
 	defer cancel()
 	accountID, err := s.provider.AddPayout(ctx, request)
 	if decline, isDeclined := errors.AsType[*DeclinedError](err); isDeclined {
-		return "", apperror.NewWithReason(api.ErrorCodePayoutAccountRejected, "provider rejected the payout account", decline.Reason)
+		return "", apperror.NewWithReason(
+			api.ErrorCodePayoutAccountRejected,
+			"provider rejected the payout account",
+			decline.Reason,
+		)
 	}
 	if err != nil {
 		return "", fmt.Errorf("%w: %w", errProviderUnavailable, err)
@@ -116,13 +131,27 @@ func requestPayoutAccount(ctx context.Context, tx *postgres.Tx, payment db.Payme
 	return notifications.Create(ctx, tx, notification, *payment.PayeeID)
 }
 
+func requestMissingPayoutAccount(ctx context.Context, tx *postgres.Tx, payment db.Payment) error {
+	payee, err := tx.GetUser(ctx, *payment.PayeeID)
+	if err != nil {
+		return fmt.Errorf("get payee of payment %s: %w", payment.ID, err)
+	}
+	if payee.PayoutAccountID != nil {
+		return nil
+	}
+	return requestPayoutAccount(ctx, tx, payment)
+}
+
 func eraseDeletedPayeeAccount(ctx context.Context, tx *postgres.Tx, payment db.Payment) error {
 	if payment.PayeeID == nil {
 		return nil
 	}
 	payee, err := tx.GetUser(ctx, *payment.PayeeID)
-	if err != nil || payee.DeletedAt == nil {
-		return err
+	if err != nil {
+		return fmt.Errorf("get payee of payment %s: %w", payment.ID, err)
+	}
+	if payee.DeletedAt == nil {
+		return nil
 	}
 	return tx.ErasePayoutAccount(ctx, payee.ID)
 }

@@ -21,7 +21,9 @@ func TestPayoutAccountKeepsTheLastFourCharactersOfATypedNumber(t *testing.T) {
 		"gb29 nwbk 6016 1331 9268 19":  "6819",
 		"FR14\u00a02004\u00a0013m 026": "M026",
 	} {
-		account := user.SetPayoutAccount(func(request *api.PayoutAccountRequest) { request.AccountNumber = accountNumber })
+		account := user.SetPayoutAccount(func(request *api.PayoutAccountRequest) {
+			request.AccountNumber = accountNumber
+		})
 
 		require.Equal(t, &expected, account.PayoutLastFour)
 	}
@@ -42,7 +44,8 @@ func TestRejectedPayoutAccountKeepsThePreviousOne(t *testing.T) {
 	previous := user.SetPayoutAccount()
 	server.Payments.SetNextOutcome(fakes.PaymentAddPayout, fakes.PaymentFailure, "Name does not match.")
 
-	refusal := user.TrySetPayoutAccount().RequireError(http.StatusUnprocessableEntity, api.ErrorCodePayoutAccountRejected)
+	refusal := user.TrySetPayoutAccount().
+		RequireError(http.StatusUnprocessableEntity, api.ErrorCodePayoutAccountRejected)
 
 	require.Equal(t, new("Name does not match."), refusal.Reason)
 	require.Equal(t, previous.PayoutAccountID, user.GetMe().PayoutAccountID)

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -12,112 +13,128 @@ import (
 	"understudy/server/internal/db"
 	"understudy/server/internal/notifications"
 	"understudy/server/internal/postgres"
-	"understudy/server/internal/realtime"
 )
+
+// forfeitureDelay is how long after its payee's deletion a declined release is still retried.
+const forfeitureDelay = 7 * 24 * time.Hour
 
 // EnqueueSettlement decides the outcome of the fee paid for bookingID and enqueues the task that
 // carries it out. A pending payment is settled once it is held. Nothing happens if the fee was not
 // paid or its outcome is already decided. The caller holds the job lock.
-func EnqueueSettlement(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, settlementType db.SettlementType) error {
-	payment, err := tx.SetSettlementType(ctx, db.SetSettlementTypeParams{BookingID: bookingID, SettlementType: settlementType})
+func EnqueueSettlement(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, settlement db.SettlementType) error {
+	payment, err := tx.SetSettlementType(ctx, db.SetSettlementTypeParams{
+		BookingID:      bookingID,
+		SettlementType: settlement,
+	})
 	if postgres.IsNoRows(err) {
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("set settlement of booking %s: %w", bookingID, err)
 	}
-	if err := tx.EnqueueTask(ctx, processTask{PaymentID: payment.ID}); err != nil || !isRelease(payment) {
-		return err
+	if isRelease(payment) {
+		if err := requestMissingPayoutAccount(ctx, tx, payment); err != nil {
+			return err
+		}
 	}
-	payee, err := tx.GetUser(ctx, *payment.PayeeID)
-	if err != nil || payee.PayoutAccountID != nil {
-		return err
-	}
-	return requestPayoutAccount(ctx, tx, payment)
+	return tx.EnqueueTask(ctx, processTask{PaymentID: payment.ID})
 }
 
-// settlePayment carries out the settlement of a held payment. A release without a payout account
-// is left for SetPayoutAccount to enqueue again.
-func (s *Service) settlePayment(ctx context.Context, payment db.Payment) error {
-	var payoutAccountID *string
-	err := s.database.RunTx(ctx, func(tx *postgres.Tx) (err error) {
-		payment, payoutAccountID, err = prepareSettlement(ctx, tx, payment)
-		return err
-	})
-	if err != nil || payment.Status != db.PaymentStatusHeld || (isRelease(payment) && payoutAccountID == nil) {
-		return err
+func (s *Service) refundPayment(ctx context.Context, payment db.Payment) error {
+	providerCtx, cancel := context.WithTimeout(ctx, providerTimeout)
+	defer cancel()
+	request := newTransferRequest(payment, "refund", payment.PayerID)
+	providerErr := s.provider.Refund(providerCtx, request, payment.ProviderRef)
+	return s.recordSettlementOutcome(ctx, payment, providerErr)
+}
+
+// releasePayment leaves a release without a payout account for SetPayoutAccount to enqueue again.
+// A deleted payee can neither add nor correct an account, so their release becomes a refund.
+func (s *Service) releasePayment(ctx context.Context, payment db.Payment) error {
+	// The lock waits for a concurrent SetPayoutAccount or deletion, which may not have seen this release.
+	payee, err := s.database.LockUser(ctx, *payment.PayeeID)
+	if err != nil {
+		return fmt.Errorf("get payee: %w", err)
+	}
+	isDeleted := payee.DeletedAt != nil
+	if payee.PayoutAccountID == nil && isDeleted {
+		return s.convertToRefund(ctx, payment)
+	}
+	if payee.PayoutAccountID == nil {
+		return nil
 	}
 
-	providerErr := s.requestSettlement(ctx, payment, payoutAccountID)
+	providerCtx, cancel := context.WithTimeout(ctx, providerTimeout)
+	defer cancel()
+	request := newTransferRequest(payment, "release", payee.ID)
+	providerErr := s.provider.Release(providerCtx, request, payment.ProviderRef, *payee.PayoutAccountID)
+
+	_, isDeclined := errors.AsType[*DeclinedError](providerErr)
+	if isDeclined && isDeleted && s.database.Now().Sub(*payee.DeletedAt) >= forfeitureDelay {
+		return s.convertToRefund(ctx, payment)
+	}
+	return s.recordSettlementOutcome(ctx, payment, providerErr)
+}
+
+func (s *Service) convertToRefund(ctx context.Context, payment db.Payment) error {
+	return s.updatePayment(ctx, payment, func(tx *postgres.Tx, _ db.Payment) error {
+		if err := tx.ConvertReleaseToRefund(ctx, payment.ID); err != nil {
+			return fmt.Errorf("convert release to refund: %w", err)
+		}
+		return tx.EnqueueTask(ctx, processTask{PaymentID: payment.ID})
+	})
+}
+
+// recordSettlementOutcome returns any providerErr, which makes the task retry.
+func (s *Service) recordSettlementOutcome(ctx context.Context, payment db.Payment, providerErr error) error {
 	decline, isDeclined := errors.AsType[*DeclinedError](providerErr)
 	if providerErr != nil && !isDeclined {
 		return providerErr
 	}
-	err = s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		payment, err := lockPayment(ctx, tx, payment)
-		if err != nil || payment.Status != db.PaymentStatusHeld {
-			return err
-		}
+	err := s.updatePayment(ctx, payment, func(tx *postgres.Tx, current db.Payment) error {
 		if isDeclined {
-			return recordSettlementFailure(ctx, tx, payment, decline.Reason)
+			return recordSettlementFailure(ctx, tx, current, decline.Reason)
 		}
 		return recordSettlement(ctx, tx, payment)
 	})
 	return errors.Join(providerErr, err)
 }
 
-// prepareSettlement returns the current payment and, for a release, the payee's payout account.
-// The release to a deleted payee who left no payout account becomes a refund.
-func prepareSettlement(ctx context.Context, tx *postgres.Tx, payment db.Payment) (db.Payment, *string, error) {
-	payment, err := lockPayment(ctx, tx, payment)
-	if err != nil || payment.Status != db.PaymentStatusHeld || !isRelease(payment) {
-		return payment, nil, err
-	}
-	payee, err := tx.GetUser(ctx, *payment.PayeeID)
-	if err == nil && payee.DeletedAt != nil && payee.PayoutAccountID == nil {
-		payment, err = tx.ConvertReleaseToRefund(ctx, payment.ID)
-	}
-	return payment, payee.PayoutAccountID, err
-}
-
-func (s *Service) requestSettlement(ctx context.Context, payment db.Payment, payoutAccountID *string) error {
-	ctx, cancel := context.WithTimeout(ctx, providerTimeout)
-	defer cancel()
-	if isRelease(payment) {
-		return s.provider.Release(ctx, newTransferRequest(payment, "release", *payment.PayeeID), payment.ProviderRef, *payoutAccountID)
-	}
-	return s.provider.Refund(ctx, newTransferRequest(payment, "refund", payment.PayerID), payment.ProviderRef)
-}
-
+// recordSettlement stores payment's settlement type too, because a concurrent attempt may have
+// converted the release that the provider has just confirmed.
 func recordSettlement(ctx context.Context, tx *postgres.Tx, payment db.Payment) error {
-	status, notificationType, recipientID := db.PaymentStatusRefunded, api.NotificationTypePaymentRefunded, payment.PayerID
+	status, recipientID := db.PaymentStatusRefunded, payment.PayerID
+	notificationType := api.NotificationTypePaymentRefunded
 	if isRelease(payment) {
-		status, notificationType, recipientID = db.PaymentStatusReleased, api.NotificationTypePaymentReleased, *payment.PayeeID
+		status, recipientID = db.PaymentStatusReleased, *payment.PayeeID
+		notificationType = api.NotificationTypePaymentReleased
 	}
-	if err := tx.SetPaymentSettled(ctx, db.SetPaymentSettledParams{ID: payment.ID, Status: status, SettledAt: tx.Now}); err != nil {
+	err := tx.SetPaymentSettled(ctx, db.SetPaymentSettledParams{
+		ID:             payment.ID,
+		Status:         status,
+		SettlementType: payment.SettlementType,
+		SettledAt:      tx.Now,
+	})
+	if err != nil {
 		return fmt.Errorf("record settlement: %w", err)
 	}
 	if err := eraseDeletedPayeeAccount(ctx, tx, payment); err != nil {
 		return err
 	}
-	if err := notifications.Create(ctx, tx, newNotification(notificationType, payment), recipientID); err != nil {
-		return err
-	}
-	return realtime.PublishJobUpdated(ctx, tx, payment.JobID)
+	return notifications.Create(ctx, tx, newNotification(notificationType, payment), recipientID)
 }
 
-// recordSettlementFailure keeps reason for the operator. The first refusal of a release also asks
+// recordSettlementFailure keeps reason for the operator. The first decline of a release also asks
 // the payee to check their payout account.
 func recordSettlementFailure(ctx context.Context, tx *postgres.Tx, payment db.Payment, reason string) error {
-	if err := tx.SetSettlementFailure(ctx, db.SetSettlementFailureParams{ID: payment.ID, FailureReason: reason}); err != nil {
+	err := tx.SetSettlementFailure(ctx, db.SetSettlementFailureParams{ID: payment.ID, FailureReason: reason})
+	if err != nil {
 		return fmt.Errorf("record declined settlement: %w", err)
 	}
 	if isRelease(payment) && payment.FailureReason == nil {
-		if err := requestPayoutAccount(ctx, tx, payment); err != nil {
-			return err
-		}
+		return requestPayoutAccount(ctx, tx, payment)
 	}
-	return realtime.PublishJobUpdated(ctx, tx, payment.JobID)
+	return nil
 }
 
 func isRelease(payment db.Payment) bool {

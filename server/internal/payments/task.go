@@ -13,7 +13,10 @@ import (
 	"understudy/server/internal/postgres"
 )
 
-var errNothingToRetry = apperror.New(api.ErrorCodeInvalidTransition, "payment has no outstanding hold, release or refund")
+var errNothingToRetry = apperror.New(
+	api.ErrorCodeInvalidTransition,
+	"payment has no outstanding hold, release or refund",
+)
 
 // processTask makes whichever provider calls a payment still needs. It is safe to run repeatedly
 // and concurrently.
@@ -61,7 +64,10 @@ func (s *Service) processPayment(ctx context.Context, paymentID uuid.UUID) error
 	if !isSettlementDue(payment) {
 		return nil
 	}
-	return s.settlePayment(ctx, payment)
+	if isRelease(payment) {
+		return s.releasePayment(ctx, payment)
+	}
+	return s.refundPayment(ctx, payment)
 }
 
 func isSettlementDue(payment db.Payment) bool {
