@@ -7,4 +7,5 @@ VALUES (@id, @booking_id, @from_id, @to_id, @stars, @created_at)
 RETURNING *;
 
 -- name: AddUserRating :exec
-UPDATE users SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1 WHERE id = @id;
+UPDATE users SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1
+WHERE id = @id AND deleted_at IS NULL;

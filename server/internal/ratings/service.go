@@ -43,7 +43,11 @@ func CheckCanRate(booking db.Booking, hasRated bool) error {
 }
 
 // CreateRating stores the rating that userID gives the other party of a booking.
-func (s *Service) CreateRating(ctx context.Context, userID, bookingID uuid.UUID, request api.RatingRequest) (api.Rating, error) {
+func (s *Service) CreateRating(
+	ctx context.Context,
+	userID, bookingID uuid.UUID,
+	request api.RatingRequest,
+) (api.Rating, error) {
 	rating, err := postgres.RunTxValue(ctx, s.database, func(tx *postgres.Tx) (db.Rating, error) {
 		booking, err := tx.GetUserBooking(ctx, db.GetUserBookingParams{ID: bookingID, UserID: userID})
 		if err != nil {
@@ -52,7 +56,10 @@ func (s *Service) CreateRating(ctx context.Context, userID, bookingID uuid.UUID,
 		if _, err := tx.LockUsers(ctx, []uuid.UUID{booking.BookerID, booking.PerformerID}); err != nil {
 			return db.Rating{}, fmt.Errorf("lock parties of booking %s: %w", bookingID, err)
 		}
-		existing, err := postgres.MapOptional(tx.GetGivenRating(ctx, db.GetGivenRatingParams{FromID: userID, BookingID: bookingID}))
+		existing, err := postgres.MapOptional(tx.GetGivenRating(ctx, db.GetGivenRatingParams{
+			FromID:    userID,
+			BookingID: bookingID,
+		}))
 		if err != nil {
 			return db.Rating{}, fmt.Errorf("get rating of booking %s: %w", bookingID, err)
 		}
@@ -64,10 +71,22 @@ func (s *Service) CreateRating(ctx context.Context, userID, bookingID uuid.UUID,
 		}
 		return insertRating(ctx, tx, booking, userID, request)
 	})
-	return api.Rating{ID: rating.ID, BookingID: rating.BookingID, FromID: rating.FromID, ToID: rating.ToID, Stars: rating.Stars}, err
+	return api.Rating{
+		ID:        rating.ID,
+		BookingID: rating.BookingID,
+		FromID:    rating.FromID,
+		ToID:      rating.ToID,
+		Stars:     rating.Stars,
+	}, err
 }
 
-func insertRating(ctx context.Context, tx *postgres.Tx, booking db.Booking, fromID uuid.UUID, request api.RatingRequest) (db.Rating, error) {
+func insertRating(
+	ctx context.Context,
+	tx *postgres.Tx,
+	booking db.Booking,
+	fromID uuid.UUID,
+	request api.RatingRequest,
+) (db.Rating, error) {
 	toID := booking.BookerID
 	if fromID == booking.BookerID {
 		toID = booking.PerformerID

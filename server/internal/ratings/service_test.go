@@ -63,7 +63,10 @@ func TestRepeatedRatingIDReturnsTheRating(t *testing.T) {
 	booker := booking.Booker
 	rating := booker.RateBooking(booking.ID, 5)
 
-	response := booker.Read(booker.API.CreateRating(t.Context(), booking.ID, api.RatingRequest{ID: rating.ID, Stars: 5}))
+	response := booker.Read(booker.API.CreateRating(t.Context(), booking.ID, api.RatingRequest{
+		ID:    rating.ID,
+		Stars: 5,
+	}))
 
 	require.Equal(t, rating, servertest.Decode[api.Rating](response))
 	require.EqualValues(t, 1, booking.Performer.GetMe().RatingCount)
@@ -74,7 +77,10 @@ func TestRatingRefusesTheOtherPartysRatingID(t *testing.T) {
 	performer := booking.Performer
 	rating := booking.Booker.RateBooking(booking.ID, 5)
 
-	response := performer.Read(performer.API.CreateRating(t.Context(), booking.ID, api.RatingRequest{ID: rating.ID, Stars: 5}))
+	response := performer.Read(performer.API.CreateRating(t.Context(), booking.ID, api.RatingRequest{
+		ID:    rating.ID,
+		Stars: 5,
+	}))
 
 	response.RequireError(http.StatusConflict, api.ErrorCodeIDConflict)
 }
@@ -90,4 +96,13 @@ func TestRatingRequires1To5Stars(t *testing.T) {
 
 	booking.Booker.TryRateBooking(booking.ID, 0).RequireFieldError("stars", api.FieldErrorCodeTooSmall)
 	booking.Booker.TryRateBooking(booking.ID, 6).RequireFieldError("stars", api.FieldErrorCodeTooLarge)
+}
+
+func TestDeletedUserGainsNoRating(t *testing.T) {
+	booking := createCompletedBooking(t)
+	booking.Performer.DeleteAccount()
+
+	booking.Booker.RateBooking(booking.ID, 1)
+
+	require.Zero(t, booking.Booker.GetBooking(booking.ID).Performer.RatingCount)
 }
