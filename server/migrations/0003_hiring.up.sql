@@ -33,6 +33,7 @@ CREATE TABLE offers (
 );
 CREATE UNIQUE INDEX offers_pending_job_key ON offers (job_id) WHERE status = 'pending';
 CREATE INDEX offers_pending_expiry_idx ON offers (expires_at) WHERE status = 'pending';
+CREATE INDEX offers_job_idx ON offers (job_id);
 CREATE INDEX offers_performer_idx ON offers (performer_id, job_id, created_at);
 CREATE INDEX offers_booking_idx ON offers (booking_id);
 
