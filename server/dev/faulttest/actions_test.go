@@ -27,7 +27,13 @@ func (m *stateMachine) BookNewJob(t *rapid.T) {
 func (m *stateMachine) CloseNewOffer(t *rapid.T) {
 	jobID, booker, performer := m.postJob(t)
 	cancelJob := func(uuid.UUID) *servertest.Response { return booker.TryCancelJob(jobID, nil) }
-	sendAnyRequest(t, m.sendOffer(t, jobID, booker, performer), performer.TryDeclineOffer, booker.TryCancelOffer, cancelJob)
+	sendAnyRequest(
+		t,
+		m.sendOffer(t, jobID, booker, performer),
+		performer.TryDeclineOffer,
+		booker.TryCancelOffer,
+		cancelJob,
+	)
 }
 
 func (m *stateMachine) ChangeApplication(t *rapid.T) {
@@ -37,7 +43,11 @@ func (m *stateMachine) ChangeApplication(t *rapid.T) {
 }
 
 func (m *stateMachine) CreateOffer(t *rapid.T) {
-	application, booker, performer := m.drawTarget(t, "applications", "target.status = 'applied' AND jobs.status = 'open'")
+	application, booker, performer := m.drawTarget(
+		t,
+		"applications",
+		"target.status = 'applied' AND jobs.status = 'open'",
+	)
 	m.sendOffer(t, application.JobID, booker, performer)
 }
 
@@ -49,12 +59,20 @@ func (m *stateMachine) AcceptOffer(t *rapid.T) {
 
 func (m *stateMachine) ChangeOffer(t *rapid.T) {
 	offer, booker, performer := m.drawTarget(t, "offers", "true")
-	sendAnyRequest(t, offer.ID, performer.TryDeclineOffer, booker.TryCancelOffer, performer.TryAcceptOffer, booker.TryPayOffer)
+	sendAnyRequest(
+		t,
+		offer.ID,
+		performer.TryDeclineOffer,
+		booker.TryCancelOffer,
+		performer.TryAcceptOffer,
+		booker.TryPayOffer,
+	)
 }
 
 func (m *stateMachine) CancelJob(t *rapid.T) {
 	application, booker, _ := m.drawTarget(t, "applications", "true")
-	settlement := rapid.SampledFrom([]api.SettlementType{api.SettlementTypeRelease, api.SettlementTypeRefund}).Draw(t, "settlement")
+	settlement := rapid.SampledFrom([]api.SettlementType{api.SettlementTypeRelease, api.SettlementTypeRefund}).
+		Draw(t, "settlement")
 	requireNoServerError(t, booker.TryCancelJob(application.JobID, &settlement))
 }
 
@@ -103,7 +121,11 @@ func (m *stateMachine) MoveClock(t *rapid.T) {
 }
 
 func (m *stateMachine) InjectProviderFault(t *rapid.T) {
-	m.server.Payments.SetNextOutcome(rapid.SampledFrom(operationTypes).Draw(t, "operation"), rapid.SampledFrom(providerFaults).Draw(t, "fault"), "")
+	m.server.Payments.SetNextOutcome(
+		rapid.SampledFrom(operationTypes).Draw(t, "operation"),
+		rapid.SampledFrom(providerFaults).Draw(t, "fault"),
+		"",
+	)
 }
 
 func (m *stateMachine) DrainTasks(*rapid.T) {

@@ -17,10 +17,22 @@ import (
 const userCount = 4
 
 var (
-	operationTypes = []fakes.PaymentOperationType{fakes.PaymentHold, fakes.PaymentRelease, fakes.PaymentRefund, fakes.PaymentAddPayout}
+	operationTypes = []fakes.PaymentOperationType{
+		fakes.PaymentHold,
+		fakes.PaymentRelease,
+		fakes.PaymentRefund,
+		fakes.PaymentAddPayout,
+	}
 	providerFaults = []fakes.PaymentOutcome{fakes.PaymentFailure, fakes.PaymentTimeoutBefore, fakes.PaymentTimeoutAfter}
-	startOffsets   = []time.Duration{time.Hour, 3 * time.Hour, 8 * time.Hour, 48 * time.Hour, 52 * time.Hour, 72 * time.Hour}
-	clockJumps     = []time.Duration{20 * time.Minute, time.Hour, 2 * time.Hour, 27 * time.Hour, 7 * 24 * time.Hour}
+	startOffsets   = []time.Duration{
+		time.Hour,
+		3 * time.Hour,
+		8 * time.Hour,
+		48 * time.Hour,
+		52 * time.Hour,
+		72 * time.Hour,
+	}
+	clockJumps = []time.Duration{20 * time.Minute, time.Hour, 2 * time.Hour, 27 * time.Hour, 7 * 24 * time.Hour}
 )
 
 // stateMachine has one exported method for each action that rapid may choose. Actions pick their

@@ -3,11 +3,9 @@ package hiring
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
-	"understudy/server/internal/api"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
@@ -72,47 +70,6 @@ func ApplyDeletion(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 	return payments.EraseUserData(ctx, tx, userID)
 }
 
-// PreviewDeletion lists what ApplyDeletion would do at now.
-func PreviewDeletion(ctx context.Context, queries *db.Queries, now time.Time, userID uuid.UUID) (api.DeletionPreview, error) {
-	usage, err := queries.GetPlanUsage(ctx, db.GetPlanUsageParams{UserID: userID, Now: now})
-	if err != nil {
-		return api.DeletionPreview{}, fmt.Errorf("count jobs and applications of user %s: %w", userID, err)
-	}
-	pendingOfferCount, err := queries.CountPendingUserOffers(ctx, userID)
-	if err != nil {
-		return api.DeletionPreview{}, fmt.Errorf("count offers of user %s: %w", userID, err)
-	}
-	bookings, err := queries.ListConfirmedUserBookings(ctx, userID)
-	if err != nil {
-		return api.DeletionPreview{}, fmt.Errorf("list bookings of user %s: %w", userID, err)
-	}
-	payouts, err := queries.SumForfeitedPayouts(ctx, db.SumForfeitedPayoutsParams{PayeeID: userID, Now: now})
-	if err != nil {
-		return api.DeletionPreview{}, fmt.Errorf("sum payouts of user %s: %w", userID, err)
-	}
-	return api.DeletionPreview{
-		OpenJobCount:           usage.OpenJobCount,
-		ActiveApplicationCount: usage.ActiveApplicationCount,
-		PendingOfferCount:      pendingOfferCount,
-		Bookings: convert.Slice(bookings, func(row db.ListConfirmedUserBookingsRow) api.DeletionEffect {
-			return toDeletionEffect(row.Job, row.Booking, userID, now)
-		}),
-		ForfeitedPayouts: convert.Slice(payouts, func(row db.SumForfeitedPayoutsRow) api.Money { return api.Money(row) }),
-	}, nil
-}
-
-func toDeletionEffect(job db.Job, booking db.Booking, userID uuid.UUID, now time.Time) api.DeletionEffect {
-	effect := api.DeletionEffect{BookingID: booking.ID, Job: jobmodel.ToSummary(job), Role: getRole(booking, userID), FeeMinor: booking.FeeMinor}
-	if !jobmodel.IsCancellable(job, now) {
-		return effect
-	}
-	effect.CancellationSettlement = new(api.SettlementTypeRefund)
-	if effect.Role == api.RoleBooker {
-		effect.CancellationSettlement = new(api.SettlementType(jobmodel.GetCancellationSettlement(job.StartsAt, now)))
-	}
-	return effect
-}
-
 func runJobCommands(ctx context.Context, tx *postgres.Tx, jobIDs []uuid.UUID, command func(job db.Job) error) error {
 	for _, jobID := range jobIDs {
 		if err := runJobCommand(ctx, tx, jobID, command); err != nil {
@@ -142,8 +99,11 @@ func removeUser(ctx context.Context, tx *postgres.Tx, job db.Job, userID uuid.UU
 // queue skips them when it reaches their entry.
 func removePerformer(ctx context.Context, tx *postgres.Tx, job db.Job, performerID, actorID uuid.UUID) error {
 	application, err := findApplication(ctx, tx, job.ID, performerID)
-	if err != nil || application == nil || !jobmodel.IsActiveApplication(*application) {
+	if err != nil {
 		return err
+	}
+	if application == nil || !jobmodel.IsActiveApplication(*application) {
+		return nil
 	}
 	if application.Status == db.ApplicationStatusApplied {
 		return withdrawApplication(ctx, tx, job, performerID)

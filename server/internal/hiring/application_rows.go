@@ -12,11 +12,23 @@ import (
 
 // findApplication returns the application of performerID for jobID, or nil.
 func findApplication(ctx context.Context, tx *postgres.Tx, jobID, performerID uuid.UUID) (*db.Application, error) {
-	return postgres.MapOptional(tx.GetViewerApplication(ctx, db.GetViewerApplicationParams{JobID: jobID, ViewerID: performerID}))
+	return postgres.MapOptional(tx.GetViewerApplication(ctx, db.GetViewerApplicationParams{
+		JobID:    jobID,
+		ViewerID: performerID,
+	}))
 }
 
-func setApplicationStatus(ctx context.Context, tx *postgres.Tx, jobID, performerID uuid.UUID, status db.ApplicationStatus) error {
-	return tx.SetApplicationStatus(ctx, db.SetApplicationStatusParams{JobID: jobID, PerformerID: performerID, Status: status})
+func setApplicationStatus(
+	ctx context.Context,
+	tx *postgres.Tx,
+	jobID, performerID uuid.UUID,
+	status db.ApplicationStatus,
+) error {
+	return tx.SetApplicationStatus(ctx, db.SetApplicationStatusParams{
+		JobID:       jobID,
+		PerformerID: performerID,
+		Status:      status,
+	})
 }
 
 func recordBookerDecline(ctx context.Context, tx *postgres.Tx, jobID, performerID uuid.UUID) error {

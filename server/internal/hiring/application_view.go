@@ -3,6 +3,7 @@ package hiring
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -16,7 +17,11 @@ import (
 )
 
 // ListApplications returns the applications for a job of bookerID, oldest first.
-func (s *Service) ListApplications(ctx context.Context, bookerID, jobID uuid.UUID, params api.ListApplicationsParams) (api.ApplicationPage, error) {
+func (s *Service) ListApplications(
+	ctx context.Context,
+	bookerID, jobID uuid.UUID,
+	params api.ListApplicationsParams,
+) (api.ApplicationPage, error) {
 	job, err := getOwnJob(ctx, s.database.Queries, bookerID, jobID)
 	if err != nil {
 		return api.ApplicationPage{}, err
@@ -36,7 +41,9 @@ func (s *Service) ListApplications(ctx context.Context, bookerID, jobID uuid.UUI
 	})
 
 	now := s.database.Now()
-	performerIDs := convert.Slice(rows, func(row db.ListJobApplicationsRow) uuid.UUID { return row.Application.PerformerID })
+	performerIDs := convert.Slice(rows, func(row db.ListJobApplicationsRow) uuid.UUID {
+		return row.Application.PerformerID
+	})
 	performers, err := profiles.LoadSummaries(ctx, s.database.Queries, now, performerIDs)
 	if err != nil {
 		return api.ApplicationPage{}, err
@@ -44,15 +51,21 @@ func (s *Service) ListApplications(ctx context.Context, bookerID, jobID uuid.UUI
 	items := convert.Slice(rows, func(row db.ListJobApplicationsRow) api.Application {
 		item := toApplication(row.Application, performers[row.Application.PerformerID], row.IsFavorite)
 		item.LatestOfferStatus = convert.StringPointer[api.OfferStatus](row.LatestOfferStatus)
-		if checkJobAcceptsOffer(job, now) == nil && jobmodel.IsActiveApplication(row.Application) && !row.HasOverlappingBooking {
-			item.AllowedActions = append(item.AllowedActions, api.ApplicationActionOffer)
-		}
-		if checkCanDeclineApplication(job, row.Application, now) == nil {
-			item.AllowedActions = append(item.AllowedActions, api.ApplicationActionDecline)
-		}
+		item.AllowedActions = listBookerActions(job, row, now)
 		return item
 	})
 	return api.ApplicationPage{Items: items, NextCursor: nextCursor}, nil
+}
+
+func listBookerActions(job db.Job, row db.ListJobApplicationsRow, now time.Time) []api.ApplicationAction {
+	actions := []api.ApplicationAction{}
+	if jobmodel.IsOpen(job, now) && jobmodel.IsActiveApplication(row.Application) && !row.HasOverlappingBooking {
+		actions = append(actions, api.ApplicationActionOffer)
+	}
+	if checkCanDeclineApplication(job, row.Application, now) == nil {
+		actions = append(actions, api.ApplicationActionDecline)
+	}
+	return actions
 }
 
 // getApplication builds the response to a command that viewerID was authorised to run.
@@ -70,7 +83,10 @@ func (s *Service) getApplication(ctx context.Context, viewerID, applicationID uu
 	if err != nil {
 		return api.Application{}, err
 	}
-	isFavorite, err := s.database.IsFavoritePerformer(ctx, db.IsFavoritePerformerParams{UserID: viewerID, PerformerID: performer.ID})
+	isFavorite, err := s.database.IsFavoritePerformer(ctx, db.IsFavoritePerformerParams{
+		UserID:      viewerID,
+		PerformerID: performer.ID,
+	})
 	if err != nil {
 		return api.Application{}, fmt.Errorf("check favorite %s: %w", performer.ID, err)
 	}
@@ -82,7 +98,8 @@ func (s *Service) getApplication(ctx context.Context, viewerID, applicationID uu
 }
 
 func toApplication(application db.Application, performer api.UserSummary, isFavorite bool) api.Application {
-	response := jobmodel.ToApplication(application, performer, chat.DeriveThreadID(application.JobID, application.PerformerID))
+	threadID := chat.DeriveThreadID(application.JobID, application.PerformerID)
+	response := jobmodel.ToApplication(application, performer, threadID)
 	response.IsFavorite = isFavorite
 	return response
 }

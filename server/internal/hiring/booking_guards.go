@@ -19,11 +19,12 @@ import (
 const enRouteWindow = 24 * time.Hour
 
 var (
-	errBookingNotCancellable = newTransitionError("only a confirmed booking that has not started can be cancelled")
-	errOutsideEnRouteWindow  = newTransitionError("en route applies to a confirmed booking from 24 h before its start until its end")
-	errBookingNotDisputable  = newTransitionError("only a confirmed booking that has started can be disputed")
+	errBookingNotCancellable = newTransitionError("booking is not confirmed, or has started")
+	errOutsideEnRouteWindow  = newTransitionError("booking is not confirmed, starts in more than 24 h, or has ended")
+	errBookingNotDisputable  = newTransitionError("booking is not confirmed, or has not started")
 	errNoDispute             = newTransitionError("booking has no dispute")
-	errDisputeClosed         = apperror.New(api.ErrorCodeDisputeClosed, "dispute is resolved or its deadline has passed")
+
+	errDisputeClosed = apperror.New(api.ErrorCodeDisputeClosed, "dispute is resolved or its deadline has passed")
 )
 
 // bookingState is a booking as one of its two parties, userID, finds it at now.
@@ -36,7 +37,12 @@ type bookingState struct {
 	now    time.Time
 }
 
-func loadBookingState(ctx context.Context, queries *db.Queries, now time.Time, userID, bookingID uuid.UUID) (bookingState, error) {
+func loadBookingState(
+	ctx context.Context,
+	queries *db.Queries,
+	now time.Time,
+	userID, bookingID uuid.UUID,
+) (bookingState, error) {
 	booking, err := queries.GetUserBooking(ctx, db.GetUserBookingParams{ID: bookingID, UserID: userID})
 	if err != nil {
 		return bookingState{}, postgres.MapNotFound(err)
@@ -45,7 +51,10 @@ func loadBookingState(ctx context.Context, queries *db.Queries, now time.Time, u
 	if err != nil {
 		return bookingState{}, fmt.Errorf("get dispute of booking %s: %w", bookingID, err)
 	}
-	rating, err := postgres.MapOptional(queries.GetGivenRating(ctx, db.GetGivenRatingParams{FromID: userID, BookingID: bookingID}))
+	rating, err := postgres.MapOptional(queries.GetGivenRating(ctx, db.GetGivenRatingParams{
+		FromID:    userID,
+		BookingID: bookingID,
+	}))
 	if err != nil {
 		return bookingState{}, fmt.Errorf("get rating of booking %s: %w", bookingID, err)
 	}
@@ -53,9 +62,16 @@ func loadBookingState(ctx context.Context, queries *db.Queries, now time.Time, u
 }
 
 func (b bookingState) listAllowedActions() []api.BookingAction {
-	return listAllowedActions(b.checkAction,
-		api.BookingActionCancel, api.BookingActionMarkEnRoute, api.BookingActionOpenDispute, api.BookingActionContestDispute,
-		api.BookingActionConcedeDispute, api.BookingActionWithdrawDispute, api.BookingActionRate)
+	return listAllowedActions(
+		b.checkAction,
+		api.BookingActionCancel,
+		api.BookingActionMarkEnRoute,
+		api.BookingActionOpenDispute,
+		api.BookingActionContestDispute,
+		api.BookingActionConcedeDispute,
+		api.BookingActionWithdrawDispute,
+		api.BookingActionRate,
+	)
 }
 
 // checkAction returns the reason why the user cannot perform action, or nil.
@@ -135,7 +151,8 @@ func checkDisputeTransition(dispute *db.Dispute, status db.DisputeStatus, now ti
 }
 
 func isUnresolved(dispute db.Dispute, now time.Time) bool {
-	return (dispute.Status == db.DisputeStatusOpen || dispute.Status == db.DisputeStatusContested) && now.Before(dispute.DeadlineAt)
+	return (dispute.Status == db.DisputeStatusOpen || dispute.Status == db.DisputeStatusContested) &&
+		now.Before(dispute.DeadlineAt)
 }
 
 func isCompletionDue(booking db.Booking, now time.Time) bool {

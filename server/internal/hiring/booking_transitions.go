@@ -21,7 +21,8 @@ func confirmBooking(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.O
 	if err != nil {
 		return fmt.Errorf("create booking %s: %w", offer.BookingID, err)
 	}
-	if err := tx.SetOfferStatus(ctx, db.SetOfferStatusParams{ID: offer.ID, Status: db.OfferStatusAccepted}); err != nil {
+	err = tx.SetOfferStatus(ctx, db.SetOfferStatusParams{ID: offer.ID, Status: db.OfferStatusAccepted})
+	if err != nil {
 		return fmt.Errorf("accept offer %s: %w", offer.ID, err)
 	}
 	if err := setApplicationStatus(ctx, tx, job.ID, offer.PerformerID, db.ApplicationStatusAccepted); err != nil {
@@ -36,11 +37,15 @@ func confirmBooking(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.O
 	if err := appendOfferEvent(ctx, tx, job, offer, offer.PerformerID, api.ThreadEventTypeOfferAccepted); err != nil {
 		return err
 	}
-	return notifyBookingParties(ctx, tx, booking, api.NotificationTypeOfferAccepted, notifications.Parameters{}, job.BookerID)
+	notification := newBookingNotification(api.NotificationTypeOfferAccepted, booking)
+	return notifyParties(ctx, tx, booking, notification, job.BookerID)
 }
 
 func insertBooking(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.Offer) (db.Booking, error) {
-	paymentID, err := tx.SetPaymentPayee(ctx, db.SetPaymentPayeeParams{BookingID: offer.BookingID, PayeeID: offer.PerformerID})
+	paymentID, err := tx.SetPaymentPayee(ctx, db.SetPaymentPayeeParams{
+		BookingID: offer.BookingID,
+		PayeeID:   offer.PerformerID,
+	})
 	if err != nil {
 		return db.Booking{}, fmt.Errorf("set payee: %w", err)
 	}
@@ -60,19 +65,37 @@ func insertBooking(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.Of
 }
 
 // cancelBooking cancels booking as one of its parties, actorID. The caller sets the job's status.
-func cancelBooking(ctx context.Context, tx *postgres.Tx, job db.Job, booking db.Booking, actorID uuid.UUID, settlement db.SettlementType) error {
-	if err := tx.SetBookingCancelled(ctx, db.SetBookingCancelledParams{ID: booking.ID, CancelledBy: &actorID, CancelledAt: tx.Now}); err != nil {
+func cancelBooking(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	booking db.Booking,
+	actorID uuid.UUID,
+	settlement db.SettlementType,
+) error {
+	err := tx.SetBookingCancelled(ctx, db.SetBookingCancelledParams{
+		ID:          booking.ID,
+		CancelledBy: &actorID,
+		CancelledAt: tx.Now,
+	})
+	if err != nil {
 		return fmt.Errorf("cancel booking %s: %w", booking.ID, err)
 	}
 	if err := payments.EnqueueSettlement(ctx, tx, booking.ID, settlement); err != nil {
 		return err
 	}
-	event := chat.Event{Job: job, PerformerID: booking.PerformerID, ActorID: actorID, Type: api.ThreadEventTypeBookingCancelled}
+	event := chat.Event{
+		Job:         job,
+		PerformerID: booking.PerformerID,
+		ActorID:     actorID,
+		Type:        api.ThreadEventTypeBookingCancelled,
+	}
 	if err := chat.AppendEvent(ctx, tx, event); err != nil {
 		return err
 	}
-	parameters := notifications.Parameters{Settlement: settlement}
-	return notifyBookingParties(ctx, tx, booking, api.NotificationTypeBookingCancelled, parameters, getOtherPartyID(booking, actorID))
+	notification := newBookingNotification(api.NotificationTypeBookingCancelled, booking)
+	notification.Parameters.Settlement = settlement
+	return notifyParties(ctx, tx, booking, notification, getOtherPartyID(booking, actorID))
 }
 
 // cancelBookingAsPerformer refunds booking and reopens its job. The job of a suspended booker, who
@@ -124,5 +147,6 @@ func completeBooking(ctx context.Context, tx *postgres.Tx, job db.Job, booking d
 	if err := appendBookerEvent(ctx, tx, job, booking.PerformerID, api.ThreadEventTypeBookingCompleted); err != nil {
 		return err
 	}
-	return notifyBookingParties(ctx, tx, booking, api.NotificationTypeRatingRequested, notifications.Parameters{}, booking.BookerID, booking.PerformerID)
+	notification := newBookingNotification(api.NotificationTypeRatingRequested, booking)
+	return notifyParties(ctx, tx, booking, notification, booking.BookerID, booking.PerformerID)
 }

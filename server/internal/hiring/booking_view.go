@@ -16,7 +16,11 @@ import (
 )
 
 // ListBookings returns the bookings of userID in either role, latest start first.
-func (s *Service) ListBookings(ctx context.Context, userID uuid.UUID, params api.ListBookingsParams) (api.BookingSummaryPage, error) {
+func (s *Service) ListBookings(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ListBookingsParams,
+) (api.BookingSummaryPage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.NewestFirst)
 	if err != nil {
 		return api.BookingSummaryPage{}, err
@@ -52,7 +56,8 @@ func (s *Service) GetBooking(ctx context.Context, userID, bookingID uuid.UUID) (
 		return api.Booking{}, err
 	}
 	response.JobVersion = response.Job.Version
-	if response.Performer, err = profiles.LoadSummary(ctx, s.database.Queries, state.now, response.PerformerID); err != nil {
+	response.Performer, err = profiles.LoadSummary(ctx, s.database.Queries, state.now, response.PerformerID)
+	if err != nil {
 		return api.Booking{}, err
 	}
 	if state.isConfirmed() {
@@ -64,12 +69,18 @@ func (s *Service) GetBooking(ctx context.Context, userID, bookingID uuid.UUID) (
 // getSharedPhone returns the number of ownerID if they share it and no block separates the two users.
 func (s *Service) getSharedPhone(ctx context.Context, viewerID, ownerID uuid.UUID) (*string, error) {
 	owner, err := s.database.GetUser(ctx, ownerID)
-	if err != nil || !owner.SharePhone {
-		return nil, err
+	if err != nil {
+		return nil, fmt.Errorf("get user %s: %w", ownerID, err)
+	}
+	if !owner.SharePhone {
+		return nil, nil
 	}
 	isBlocked, err := moderation.IsBlocked(ctx, s.database.Queries, viewerID, ownerID)
-	if err != nil || isBlocked {
+	if err != nil {
 		return nil, err
+	}
+	if isBlocked {
+		return nil, nil
 	}
 	return owner.Phone, nil
 }

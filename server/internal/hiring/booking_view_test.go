@@ -78,7 +78,9 @@ func TestListBookingsFiltersByStatus(t *testing.T) {
 func TestBookingCarriesTheCurrentJobVersion(t *testing.T) {
 	booking := servertest.New(t).CreateBooking(defaultJob)
 
-	job := booking.Booker.EditJob(booking.JobID, func(request *api.JobRequest) { request.Notes = new("Use the side door.") })
+	job := booking.Booker.EditJob(booking.JobID, func(request *api.JobRequest) {
+		request.Notes = new("Use the side door.")
+	})
 
 	page := servertest.Decode[api.BookingSummaryPage](booking.Performer.Request(http.MethodGet, "/bookings", nil))
 	require.Equal(t, job.Version, page.Items[0].JobVersion)

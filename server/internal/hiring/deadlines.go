@@ -26,9 +26,13 @@ func (s *Service) RunSweep(ctx context.Context) error {
 		if ctx.Err() != nil {
 			return ctx.Err()
 		}
-		sweepErrors = append(sweepErrors, s.database.RunTx(ctx, func(tx *postgres.Tx) error {
+		err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
+			// Every command begins by applying the deadlines, so an empty one suffices.
 			return runJobCommand(ctx, tx, jobID, func(db.Job) error { return nil })
-		}))
+		})
+		if err != nil {
+			sweepErrors = append(sweepErrors, err)
+		}
 	}
 	return errors.Join(sweepErrors...)
 }
@@ -50,8 +54,11 @@ func applyDeadlines(ctx context.Context, tx *postgres.Tx, job db.Job) error {
 
 func applyOfferDeadline(ctx context.Context, tx *postgres.Tx, job db.Job) error {
 	offer, err := tx.GetPendingOffer(ctx, job.ID)
-	if err != nil || tx.Now.Before(offer.ExpiresAt) {
-		return err
+	if err != nil {
+		return fmt.Errorf("get pending offer: %w", err)
+	}
+	if tx.Now.Before(offer.ExpiresAt) {
+		return nil
 	}
 	if err := closeOffer(ctx, tx, job, offer, offerExpiry, job.BookerID); err != nil {
 		return err

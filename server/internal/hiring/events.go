@@ -13,17 +13,46 @@ import (
 )
 
 // appendBookerEvent records in the thread with performerID what the booker or a deadline did.
-func appendBookerEvent(ctx context.Context, tx *postgres.Tx, job db.Job, performerID uuid.UUID, eventType api.ThreadEventType) error {
-	return chat.AppendEvent(ctx, tx, chat.Event{Job: job, PerformerID: performerID, ActorID: job.BookerID, Type: eventType})
+func appendBookerEvent(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	performerID uuid.UUID,
+	eventType api.ThreadEventType,
+) error {
+	return chat.AppendEvent(ctx, tx, chat.Event{
+		Job:         job,
+		PerformerID: performerID,
+		ActorID:     job.BookerID,
+		Type:        eventType,
+	})
 }
 
 // appendPerformerEvent records in their thread what performerID did.
-func appendPerformerEvent(ctx context.Context, tx *postgres.Tx, job db.Job, performerID uuid.UUID, eventType api.ThreadEventType) error {
-	return chat.AppendEvent(ctx, tx, chat.Event{Job: job, PerformerID: performerID, ActorID: performerID, Type: eventType})
+func appendPerformerEvent(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	performerID uuid.UUID,
+	eventType api.ThreadEventType,
+) error {
+	return chat.AppendEvent(ctx, tx, chat.Event{
+		Job:         job,
+		PerformerID: performerID,
+		ActorID:     performerID,
+		Type:        eventType,
+	})
 }
 
 // appendOfferEvent records a transition of offer, with its fee.
-func appendOfferEvent(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.Offer, actorID uuid.UUID, eventType api.ThreadEventType) error {
+func appendOfferEvent(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	offer db.Offer,
+	actorID uuid.UUID,
+	eventType api.ThreadEventType,
+) error {
 	return chat.AppendEvent(ctx, tx, chat.Event{
 		Job: job, PerformerID: offer.PerformerID, ActorID: actorID, Type: eventType, FeeMinor: &offer.FeeMinor,
 	})
@@ -32,21 +61,42 @@ func appendOfferEvent(ctx context.Context, tx *postgres.Tx, job db.Job, offer db
 // newJobNotification names the booker and opens the job.
 func newJobNotification(notificationType api.NotificationType, job db.Job) notifications.Input {
 	return notifications.Input{
-		Type: notificationType, RefType: api.NotificationRefTypeJob, RefID: job.ID, JobID: job.ID, ActorID: &job.BookerID,
+		Type:    notificationType,
+		RefType: api.NotificationRefTypeJob,
+		RefID:   job.ID,
+		JobID:   job.ID,
+		ActorID: &job.BookerID,
 	}
 }
 
 // newApplicantsNotification names performerID and opens the job's applicants.
-func newApplicantsNotification(notificationType api.NotificationType, job db.Job, performerID uuid.UUID) notifications.Input {
+func newApplicantsNotification(
+	notificationType api.NotificationType,
+	job db.Job,
+	performerID uuid.UUID,
+) notifications.Input {
 	return notifications.Input{
-		Type: notificationType, RefType: api.NotificationRefTypeApplicants, RefID: job.ID, JobID: job.ID, ActorID: &performerID,
+		Type:    notificationType,
+		RefType: api.NotificationRefTypeApplicants,
+		RefID:   job.ID,
+		JobID:   job.ID,
+		ActorID: &performerID,
 	}
 }
 
 // newOfferNotification names actorID and opens offer.
-func newOfferNotification(notificationType api.NotificationType, job db.Job, offer db.Offer, actorID uuid.UUID) notifications.Input {
+func newOfferNotification(
+	notificationType api.NotificationType,
+	job db.Job,
+	offer db.Offer,
+	actorID uuid.UUID,
+) notifications.Input {
 	return notifications.Input{
-		Type: notificationType, RefType: api.NotificationRefTypeOffer, RefID: offer.ID, JobID: job.ID, ActorID: &actorID,
+		Type:    notificationType,
+		RefType: api.NotificationRefTypeOffer,
+		RefID:   offer.ID,
+		JobID:   job.ID,
+		ActorID: &actorID,
 		Parameters: notifications.Parameters{
 			Amount:     &api.Money{AmountMinor: offer.FeeMinor, Currency: job.Currency},
 			DeadlineAt: &offer.ExpiresAt,
@@ -54,23 +104,30 @@ func newOfferNotification(notificationType api.NotificationType, job db.Job, off
 	}
 }
 
-// notifyBookingParties sends each recipient a notification that names the other party and the fee,
-// and opens booking.
-func notifyBookingParties(
-	ctx context.Context, tx *postgres.Tx, booking db.Booking,
-	notificationType api.NotificationType, parameters notifications.Parameters, recipientIDs ...uuid.UUID,
+// newBookingNotification states the fee of booking and opens it.
+func newBookingNotification(notificationType api.NotificationType, booking db.Booking) notifications.Input {
+	return notifications.Input{
+		Type:    notificationType,
+		RefType: api.NotificationRefTypeBooking,
+		RefID:   booking.ID,
+		JobID:   booking.JobID,
+		Parameters: notifications.Parameters{
+			Amount: &api.Money{AmountMinor: booking.FeeMinor, Currency: booking.Currency},
+		},
+	}
+}
+
+// notifyParties sends notification to each of recipientIDs, with the other party of booking as its actor.
+func notifyParties(
+	ctx context.Context,
+	tx *postgres.Tx,
+	booking db.Booking,
+	notification notifications.Input,
+	recipientIDs ...uuid.UUID,
 ) error {
-	parameters.Amount = &api.Money{AmountMinor: booking.FeeMinor, Currency: booking.Currency}
 	for _, recipientID := range recipientIDs {
-		err := notifications.Create(ctx, tx, notifications.Input{
-			Type:       notificationType,
-			RefType:    api.NotificationRefTypeBooking,
-			RefID:      booking.ID,
-			JobID:      booking.JobID,
-			ActorID:    new(getOtherPartyID(booking, recipientID)),
-			Parameters: parameters,
-		}, recipientID)
-		if err != nil {
+		notification.ActorID = new(getOtherPartyID(booking, recipientID))
+		if err := notifications.Create(ctx, tx, notification, recipientID); err != nil {
 			return err
 		}
 	}

@@ -55,7 +55,9 @@ var transitionCases = map[string]transitionCase{
 		event: "application_declined", performer: []string{"application_declined"},
 	},
 	"create offer": {
-		prepare: cancelOffer, run: func(offer servertest.Offer) { offer.Booker.CreateOffer(offer.JobID, offer.PerformerID) },
+		prepare: cancelOffer, run: func(offer servertest.Offer) {
+			offer.Booker.CreateOffer(offer.JobID, offer.PerformerID)
+		},
 		event: "offer_sent", performer: []string{"offer_received"},
 	},
 	"accept offer":  {run: acceptOffer, event: "offer_accepted", booker: []string{"offer_accepted"}},
@@ -66,8 +68,18 @@ var transitionCases = map[string]transitionCase{
 		event: "offer_expired", booker: []string{"offer_expired"}, performer: []string{"offer_expired"},
 	},
 	"cancel unbooked job": {run: cancelJob, event: "job_cancelled", performer: []string{"job_cancelled"}},
-	"cancel booked job":   {prepare: acceptOffer, run: cancelJob, event: "booking_cancelled", performer: []string{"booking_cancelled"}},
-	"expire job":          {run: startJob, event: "job_expired", booker: []string{"job_expired"}, performer: []string{"job_expired"}},
+	"cancel booked job": {
+		prepare:   acceptOffer,
+		run:       cancelJob,
+		event:     "booking_cancelled",
+		performer: []string{"booking_cancelled"},
+	},
+	"expire job": {
+		run:       startJob,
+		event:     "job_expired",
+		booker:    []string{"job_expired"},
+		performer: []string{"job_expired"},
+	},
 	"cancel booking": {
 		prepare: acceptOffer, run: func(offer servertest.Offer) { offer.Performer.CancelBooking(offer.BookingID) },
 		event: "booking_cancelled", booker: []string{"booking_cancelled"},
@@ -80,9 +92,16 @@ var transitionCases = map[string]transitionCase{
 		prepare: startBooking, run: func(offer servertest.Offer) { offer.Booker.Server.AdvanceClock(2 * day) },
 		event: "booking_completed", booker: []string{"rating_requested"}, performer: []string{"rating_requested"},
 	},
-	"open dispute": {prepare: startBooking, run: openDispute, event: "dispute_opened", performer: []string{"dispute_opened"}},
+	"open dispute": {
+		prepare:   startBooking,
+		run:       openDispute,
+		event:     "dispute_opened",
+		performer: []string{"dispute_opened"},
+	},
 	"contest dispute": {
-		prepare: startDispute, run: func(offer servertest.Offer) { offer.Performer.ContestDispute(offer.BookingID, "I was there.") },
+		prepare: startDispute, run: func(offer servertest.Offer) {
+			offer.Performer.ContestDispute(offer.BookingID, "I was there.")
+		},
 		event: "dispute_contested", booker: []string{"dispute_contested"},
 	},
 	"concede dispute": {
@@ -91,8 +110,9 @@ var transitionCases = map[string]transitionCase{
 	},
 	"withdraw dispute": {
 		prepare: startDispute, run: func(offer servertest.Offer) { offer.Booker.WithdrawDispute(offer.BookingID) },
-		event:  "booking_completed",
-		booker: []string{"rating_requested", "dispute_resolved"}, performer: []string{"rating_requested", "dispute_resolved"},
+		event:     "booking_completed",
+		booker:    []string{"rating_requested", "dispute_resolved"},
+		performer: []string{"rating_requested", "dispute_resolved"},
 	},
 }
 

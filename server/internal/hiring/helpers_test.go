@@ -1,7 +1,6 @@
 package hiring_test
 
 import (
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,7 +28,13 @@ func getLatestNotification(user *servertest.User) api.Notification {
 }
 
 func countNotifications(user *servertest.User, notificationType api.NotificationType) int {
-	return len(slices.DeleteFunc(user.ListNotificationTypes(), func(other api.NotificationType) bool { return other != notificationType }))
+	notificationCount := 0
+	for _, notification := range user.ListNotifications() {
+		if notification.Type == notificationType {
+			notificationCount++
+		}
+	}
+	return notificationCount
 }
 
 func getOwnApplication(performer *servertest.User, jobID uuid.UUID) api.Application {
@@ -54,4 +59,10 @@ func addFavorite(user *servertest.User) *servertest.User {
 func createOverlappingBooking(performer *servertest.User) {
 	booker := performer.Server.SignUp()
 	booker.BookPerformer(booker.CreateJob(defaultJob).ID, performer)
+}
+
+func createJobWithEarlyDeadline(booker *servertest.User) api.Job {
+	request := booker.Server.NewJobRequest(defaultJob)
+	request.ApplicationDeadlineDate, request.ApplicationDeadlineTime = &request.Date, new("00:00")
+	return booker.PostJob(request)
 }

@@ -19,7 +19,10 @@ import (
 
 var (
 	errJobStarted        = newTransitionError("job cannot be cancelled from its start onwards")
-	errSettlementChanged = apperror.New(api.ErrorCodeSettlementChanged, "expectedSettlement must equal the booked job's cancellationSettlement")
+	errSettlementChanged = apperror.New(
+		api.ErrorCodeSettlementChanged,
+		"expectedSettlement must equal the booked job's cancellationSettlement",
+	)
 )
 
 // jobOutcome is one of the ways in which a job stops needing its applicants.
@@ -30,26 +33,43 @@ type jobOutcome struct {
 }
 
 var (
-	jobFilled    = jobOutcome{db.DeclineReasonJobFilled, api.ThreadEventTypeApplicationDeclined, api.NotificationTypeJobFilled}
-	jobCancelled = jobOutcome{db.DeclineReasonJobCancelled, api.ThreadEventTypeJobCancelled, api.NotificationTypeJobCancelled}
-	jobExpired   = jobOutcome{db.DeclineReasonJobExpired, api.ThreadEventTypeJobExpired, api.NotificationTypeJobExpired}
+	jobFilled = jobOutcome{
+		declineReason:    db.DeclineReasonJobFilled,
+		eventType:        api.ThreadEventTypeApplicationDeclined,
+		notificationType: api.NotificationTypeJobFilled,
+	}
+	jobCancelled = jobOutcome{
+		declineReason:    db.DeclineReasonJobCancelled,
+		eventType:        api.ThreadEventTypeJobCancelled,
+		notificationType: api.NotificationTypeJobCancelled,
+	}
+	jobExpired = jobOutcome{
+		declineReason:    db.DeclineReasonJobExpired,
+		eventType:        api.ThreadEventTypeJobExpired,
+		notificationType: api.NotificationTypeJobExpired,
+	}
 )
 
 // CancelJob cancels a job of bookerID with its offer or booking. For a booked job the request must
 // name the settlement that applies now, so that a booker never pays a fee that they expected back.
-func (s *Service) CancelJob(ctx context.Context, bookerID, jobID uuid.UUID, request api.CancelJobRequest) (api.Job, error) {
+func (s *Service) CancelJob(
+	ctx context.Context,
+	bookerID, jobID uuid.UUID,
+	request api.CancelJobRequest,
+) (api.Job, error) {
 	expectedSettlement := db.SettlementType(convert.ValueOrZero(request.ExpectedSettlement))
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
 		if _, err := getOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
 			return err
 		}
 		return runJobCommand(ctx, tx, jobID, func(job db.Job) error {
+			settlement := jobmodel.GetCancellationSettlement(job.StartsAt, tx.Now)
 			switch {
 			case job.Status == db.JobStatusCancelled:
 				return errRepeated
 			case !jobmodel.IsCancellable(job, tx.Now):
 				return errJobStarted
-			case job.Status == db.JobStatusBooked && expectedSettlement != jobmodel.GetCancellationSettlement(job.StartsAt, tx.Now):
+			case job.Status == db.JobStatusBooked && expectedSettlement != settlement:
 				return errSettlementChanged
 			default:
 				return cancelJob(ctx, tx, job)
@@ -72,7 +92,8 @@ func cancelJob(ctx context.Context, tx *postgres.Tx, job db.Job) error {
 		if err != nil {
 			return fmt.Errorf("get booking of job %s: %w", job.ID, err)
 		}
-		return cancelBooking(ctx, tx, job, booking, job.BookerID, jobmodel.GetCancellationSettlement(job.StartsAt, tx.Now))
+		settlement := jobmodel.GetCancellationSettlement(job.StartsAt, tx.Now)
+		return cancelBooking(ctx, tx, job, booking, job.BookerID, settlement)
 	}
 	if err := refundPendingOffer(ctx, tx, job, db.OfferStatusCancelled); err != nil {
 		return err
@@ -98,8 +119,11 @@ func expireJob(ctx context.Context, tx *postgres.Tx, job db.Job) error {
 // Its recipient is told along with the other applicants.
 func refundPendingOffer(ctx context.Context, tx *postgres.Tx, job db.Job, status db.OfferStatus) error {
 	offer, err := postgres.MapOptional(tx.GetPendingOffer(ctx, job.ID))
-	if err != nil || offer == nil {
-		return err
+	if err != nil {
+		return fmt.Errorf("get pending offer of job %s: %w", job.ID, err)
+	}
+	if offer == nil {
+		return nil
 	}
 	if err := tx.SetOfferStatus(ctx, db.SetOfferStatusParams{ID: offer.ID, Status: status}); err != nil {
 		return fmt.Errorf("close offer %s: %w", offer.ID, err)
@@ -109,7 +133,10 @@ func refundPendingOffer(ctx context.Context, tx *postgres.Tx, job db.Job, status
 
 // declineApplicants declines every active application of job and tells its performer why.
 func declineApplicants(ctx context.Context, tx *postgres.Tx, job db.Job, outcome jobOutcome) error {
-	performerIDs, err := tx.DeclineActiveApplications(ctx, db.DeclineActiveApplicationsParams{JobID: job.ID, DeclineReason: outcome.declineReason})
+	performerIDs, err := tx.DeclineActiveApplications(ctx, db.DeclineActiveApplicationsParams{
+		JobID:         job.ID,
+		DeclineReason: outcome.declineReason,
+	})
 	if err != nil {
 		return fmt.Errorf("decline applications of job %s: %w", job.ID, err)
 	}

@@ -95,7 +95,8 @@ func TestCancelJobIsRefusedAtTheStart(t *testing.T) {
 
 	server.AdvanceClockTo(booking.StartsAt)
 
-	booking.Booker.TryCancelJob(booking.JobID, new(api.SettlementTypeRelease)).RequireError(http.StatusConflict, api.ErrorCodeInvalidTransition)
+	booking.Booker.TryCancelJob(booking.JobID, new(api.SettlementTypeRelease)).
+		RequireError(http.StatusConflict, api.ErrorCodeInvalidTransition)
 }
 
 func TestPerformerCannotCancelTheJob(t *testing.T) {
@@ -121,7 +122,8 @@ func TestUnbookedJobExpiresAtItsStart(t *testing.T) {
 	server.AdvanceClock(time.Hour)
 
 	require.Equal(t, api.JobStatusExpired, application.Booker.GetJob(application.JobID).Status)
-	require.Equal(t, new(api.DeclineReasonJobExpired), getOwnApplication(application.Performer, application.JobID).DeclineReason)
+	expected := new(api.DeclineReasonJobExpired)
+	require.Equal(t, expected, getOwnApplication(application.Performer, application.JobID).DeclineReason)
 }
 
 func TestJobExpiryExpiresAndRefundsItsOffer(t *testing.T) {

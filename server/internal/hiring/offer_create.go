@@ -24,7 +24,11 @@ var errDuplicateRecipient = apperror.NewFieldError(
 	"queuedPerformerIds", api.FieldErrorCodeInvalid, "must not repeat a performer or include performerId")
 
 // CreateOffer offers a job of bookerID to a performer, reserves a booking id and stores the offer queue.
-func (s *Service) CreateOffer(ctx context.Context, bookerID, jobID uuid.UUID, request api.OfferRequest) (api.Offer, error) {
+func (s *Service) CreateOffer(
+	ctx context.Context,
+	bookerID, jobID uuid.UUID,
+	request api.OfferRequest,
+) (api.Offer, error) {
 	recipientIDs := append([]uuid.UUID{request.PerformerID}, convert.ValueOrZero(request.QueuedPerformerIds)...)
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
 		if _, err := getOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
@@ -37,17 +41,7 @@ func (s *Service) CreateOffer(ctx context.Context, bookerID, jobID uuid.UUID, re
 			if err := checkCanCreateOffer(ctx, tx, job, request, recipientIDs); err != nil {
 				return err
 			}
-			offer, err := sendOffer(ctx, tx, job, db.CreateOfferParams{
-				ID:               request.ID,
-				PerformerID:      request.PerformerID,
-				BookingID:        uuid.New(),
-				FeeMinor:         request.FeeMinor,
-				ExpiresInMinutes: convert.ValueOr(request.ExpiresInMinutes, defaultExpiresInMinutes),
-			})
-			if err != nil || len(recipientIDs) == 1 {
-				return err
-			}
-			return tx.CreateOfferQueue(ctx, db.CreateOfferQueueParams{BookingID: offer.BookingID, JobID: jobID, PerformerIDs: recipientIDs})
+			return createOffer(ctx, tx, job, request, recipientIDs)
 		})
 	})
 	if err != nil {
@@ -56,7 +50,13 @@ func (s *Service) CreateOffer(ctx context.Context, bookerID, jobID uuid.UUID, re
 	return s.GetOffer(ctx, bookerID, request.ID)
 }
 
-func checkCanCreateOffer(ctx context.Context, tx *postgres.Tx, job db.Job, request api.OfferRequest, recipientIDs []uuid.UUID) error {
+func checkCanCreateOffer(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	request api.OfferRequest,
+	recipientIDs []uuid.UUID,
+) error {
 	existing, err := postgres.MapOptional(tx.GetOffer(ctx, request.ID))
 	if err != nil {
 		return fmt.Errorf("get offer %s: %w", request.ID, err)
@@ -81,10 +81,38 @@ func checkCanCreateOffer(ctx context.Context, tx *postgres.Tx, job db.Job, reque
 	return nil
 }
 
+func createOffer(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	request api.OfferRequest,
+	recipientIDs []uuid.UUID,
+) error {
+	offer, err := sendOffer(ctx, tx, job, db.CreateOfferParams{
+		ID:               request.ID,
+		PerformerID:      request.PerformerID,
+		BookingID:        uuid.New(),
+		FeeMinor:         request.FeeMinor,
+		ExpiresInMinutes: convert.ValueOr(request.ExpiresInMinutes, defaultExpiresInMinutes),
+	})
+	if err != nil {
+		return err
+	}
+	if len(recipientIDs) == 1 {
+		return nil
+	}
+	return tx.CreateOfferQueue(ctx, db.CreateOfferQueueParams{
+		BookingID:    offer.BookingID,
+		JobID:        job.ID,
+		PerformerIDs: recipientIDs,
+	})
+}
+
 // sendOffer inserts a pending offer and tells its recipient. It sets the job and the times of params.
 func sendOffer(ctx context.Context, tx *postgres.Tx, job db.Job, params db.CreateOfferParams) (db.Offer, error) {
 	params.JobID, params.CreatedAt = job.ID, tx.Now
-	params.ExpiresAt = tx.Now.Add(min(time.Duration(params.ExpiresInMinutes)*time.Minute, job.StartsAt.Sub(tx.Now)))
+	lifetime := min(time.Duration(params.ExpiresInMinutes)*time.Minute, job.StartsAt.Sub(tx.Now))
+	params.ExpiresAt = tx.Now.Add(lifetime)
 	offer, err := tx.CreateOffer(ctx, params)
 	if postgres.IsConstraintViolation(err, "offers_pkey") {
 		return offer, apperror.ErrIDConflict

@@ -29,7 +29,12 @@ type offerState struct {
 	now    time.Time
 }
 
-func loadOfferState(ctx context.Context, queries *db.Queries, now time.Time, userID, offerID uuid.UUID) (offerState, error) {
+func loadOfferState(
+	ctx context.Context,
+	queries *db.Queries,
+	now time.Time,
+	userID, offerID uuid.UUID,
+) (offerState, error) {
 	row, err := queries.GetOfferState(ctx, db.GetOfferStateParams{ID: offerID, UserID: userID})
 	return offerState{GetOfferStateRow: row, userID: userID, now: now}, postgres.MapNotFound(err)
 }
@@ -46,7 +51,13 @@ func checkJobAcceptsOffer(job db.Job, now time.Time) error {
 }
 
 func (o offerState) listAllowedActions() []api.OfferAction {
-	return listAllowedActions(o.checkAction, api.OfferActionPay, api.OfferActionAccept, api.OfferActionDecline, api.OfferActionCancel)
+	return listAllowedActions(
+		o.checkAction,
+		api.OfferActionPay,
+		api.OfferActionAccept,
+		api.OfferActionDecline,
+		api.OfferActionCancel,
+	)
 }
 
 // checkAction returns the reason why the user cannot perform action, or nil.

@@ -15,45 +15,6 @@ import (
 	"understudy/server/internal/postgres"
 )
 
-// offerOutcome is one of the ways in which an offer ends without a booking.
-type offerOutcome struct {
-	status           db.OfferStatus
-	eventType        api.ThreadEventType
-	notificationType api.NotificationType
-}
-
-var (
-	offerDecline      = offerOutcome{db.OfferStatusDeclined, api.ThreadEventTypeOfferDeclined, api.NotificationTypeOfferDeclined}
-	offerExpiry       = offerOutcome{db.OfferStatusExpired, api.ThreadEventTypeOfferExpired, api.NotificationTypeOfferExpired}
-	offerCancellation = offerOutcome{db.OfferStatusCancelled, api.ThreadEventTypeOfferCancelled, api.NotificationTypeOfferCancelled}
-)
-
-// closeOffer ends a pending offer and restores its application. The caller must then decide what
-// happens to the job and the hold, with advanceOfferQueue or endOfferQueue.
-func closeOffer(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.Offer, outcome offerOutcome, actorID uuid.UUID) error {
-	if err := tx.SetOfferStatus(ctx, db.SetOfferStatusParams{ID: offer.ID, Status: outcome.status}); err != nil {
-		return fmt.Errorf("close offer %s: %w", offer.ID, err)
-	}
-	if err := tx.RestoreOfferedApplication(ctx, db.RestoreOfferedApplicationParams{JobID: job.ID, PerformerID: offer.PerformerID}); err != nil {
-		return fmt.Errorf("restore application of offer %s: %w", offer.ID, err)
-	}
-	if err := appendOfferEvent(ctx, tx, job, offer, actorID, outcome.eventType); err != nil || actorID == offer.PerformerID {
-		return err
-	}
-	return notifications.Create(ctx, tx, newOfferNotification(outcome.notificationType, job, offer, job.BookerID), offer.PerformerID)
-}
-
-// removeRecipient ends a pending offer whose recipient leaves the job, and advances its offer queue.
-func removeRecipient(ctx context.Context, tx *postgres.Tx, job db.Job, offer db.Offer, outcome offerOutcome, actorID uuid.UUID) error {
-	if err := closeOffer(ctx, tx, job, offer, outcome, actorID); err != nil {
-		return err
-	}
-	if err := setApplicationStatus(ctx, tx, job.ID, offer.PerformerID, db.ApplicationStatusWithdrawn); err != nil {
-		return err
-	}
-	return advanceOfferQueue(ctx, tx, job, offer, outcome)
-}
-
 // advanceOfferQueue passes the hold of a closed offer to the next eligible performer, or refunds it
 // if there is none. Either way the booker gets one notification.
 func advanceOfferQueue(ctx context.Context, tx *postgres.Tx, job db.Job, closed db.Offer, outcome offerOutcome) error {
@@ -75,7 +36,8 @@ func advanceOfferQueue(ctx context.Context, tx *postgres.Tx, job db.Job, closed 
 	if len(entries) > 0 {
 		notificationType = api.NotificationTypeOfferQueueExhausted
 	}
-	return notifications.Create(ctx, tx, newOfferNotification(notificationType, job, closed, closed.PerformerID), job.BookerID)
+	notification := newOfferNotification(notificationType, job, closed, closed.PerformerID)
+	return notifications.Create(ctx, tx, notification, job.BookerID)
 }
 
 // endOfferQueue opens the job of a closed offer to a new one and refunds the hold.
@@ -87,10 +49,17 @@ func endOfferQueue(ctx context.Context, tx *postgres.Tx, closed db.Offer) error 
 }
 
 // listPaidQueueEntries returns no entries for an unpaid offer, which nobody could accept.
-func listPaidQueueEntries(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID) ([]db.ListOfferQueueEntriesRow, error) {
+func listPaidQueueEntries(
+	ctx context.Context,
+	tx *postgres.Tx,
+	bookingID uuid.UUID,
+) ([]db.ListOfferQueueEntriesRow, error) {
 	isPaid, err := tx.HasActivePayment(ctx, bookingID)
-	if err != nil || !isPaid {
+	if err != nil {
 		return nil, err
+	}
+	if !isPaid {
+		return nil, nil
 	}
 	return tx.ListOfferQueueEntries(ctx, bookingID)
 }
@@ -111,7 +80,11 @@ func selectNextRecipient(
 		if isEligible {
 			return &entry.PerformerID, nil
 		}
-		if err := tx.SkipOfferQueueEntry(ctx, db.SkipOfferQueueEntryParams{BookingID: bookingID, PerformerID: entry.PerformerID}); err != nil {
+		err = tx.SkipOfferQueueEntry(ctx, db.SkipOfferQueueEntryParams{
+			BookingID:   bookingID,
+			PerformerID: entry.PerformerID,
+		})
+		if err != nil {
 			return nil, fmt.Errorf("skip queued performer %s: %w", entry.PerformerID, err)
 		}
 	}

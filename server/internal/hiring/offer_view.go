@@ -36,7 +36,8 @@ func (s *Service) GetOffer(ctx context.Context, userID, offerID uuid.UUID) (api.
 	if response.Job, err = s.jobs.GetJob(ctx, userID, offer.JobID); err != nil {
 		return api.Offer{}, err
 	}
-	if response.Performer, err = profiles.LoadSummary(ctx, s.database.Queries, state.now, offer.PerformerID); err != nil {
+	response.Performer, err = profiles.LoadSummary(ctx, s.database.Queries, state.now, offer.PerformerID)
+	if err != nil {
 		return api.Offer{}, err
 	}
 	// The payment of a closed offer would reveal to its recipient that an offer queue continued.
@@ -50,10 +51,13 @@ func (s *Service) GetOffer(ctx context.Context, userID, offerID uuid.UUID) (api.
 		response.PaymentFailureReason = state.PaymentFailureReason
 	}
 	queue, err := s.listOfferQueue(ctx, state)
+	if err != nil {
+		return api.Offer{}, err
+	}
 	if len(queue) > 0 {
 		response.Queue = &queue
 	}
-	return response, err
+	return response, nil
 }
 
 func (s *Service) listOfferQueue(ctx context.Context, state offerState) ([]api.OfferQueueEntry, error) {
@@ -61,7 +65,9 @@ func (s *Service) listOfferQueue(ctx context.Context, state offerState) ([]api.O
 	if err != nil {
 		return nil, fmt.Errorf("list offer queue %s: %w", state.Offer.BookingID, err)
 	}
-	performerIDs := convert.Slice(entries, func(entry db.ListOfferQueueEntriesRow) uuid.UUID { return entry.PerformerID })
+	performerIDs := convert.Slice(entries, func(entry db.ListOfferQueueEntriesRow) uuid.UUID {
+		return entry.PerformerID
+	})
 	performers, err := profiles.LoadSummaries(ctx, s.database.Queries, state.now, performerIDs)
 	if err != nil {
 		return nil, err

@@ -7,7 +7,6 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/db"
-	"understudy/server/internal/notifications"
 	"understudy/server/internal/postgres"
 )
 
@@ -26,12 +25,16 @@ func getNextReminderTime(startsAt, now time.Time) *time.Time {
 
 // sendReminder sends the due reminder of booking, unless it has started, and schedules the next.
 func sendReminder(ctx context.Context, tx *postgres.Tx, booking db.Booking) error {
-	err := tx.SetNextReminder(ctx, db.SetNextReminderParams{ID: booking.ID, NextReminderAt: getNextReminderTime(booking.StartsAt, tx.Now)})
+	err := tx.SetNextReminder(ctx, db.SetNextReminderParams{
+		ID:             booking.ID,
+		NextReminderAt: getNextReminderTime(booking.StartsAt, tx.Now),
+	})
 	if err != nil {
 		return fmt.Errorf("schedule reminder of booking %s: %w", booking.ID, err)
 	}
 	if !tx.Now.Before(booking.StartsAt) {
 		return nil
 	}
-	return notifyBookingParties(ctx, tx, booking, api.NotificationTypeBookingReminder, notifications.Parameters{}, booking.BookerID, booking.PerformerID)
+	notification := newBookingNotification(api.NotificationTypeBookingReminder, booking)
+	return notifyParties(ctx, tx, booking, notification, booking.BookerID, booking.PerformerID)
 }

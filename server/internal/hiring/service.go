@@ -68,10 +68,13 @@ func lockParties(ctx context.Context, tx *postgres.Tx, callerID uuid.UUID, other
 // getOwnJob returns a job to its booker, and 404 to anyone else.
 func getOwnJob(ctx context.Context, queries *db.Queries, bookerID, jobID uuid.UUID) (db.Job, error) {
 	job, err := queries.GetJob(ctx, jobID)
-	if err == nil && job.BookerID != bookerID {
+	if err != nil {
+		return db.Job{}, postgres.MapNotFound(err)
+	}
+	if job.BookerID != bookerID {
 		return db.Job{}, apperror.ErrNotFound
 	}
-	return job, postgres.MapNotFound(err)
+	return job, nil
 }
 
 // listAllowedActions returns the actions that checkAction accepts.
