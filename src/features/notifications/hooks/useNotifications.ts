@@ -13,7 +13,7 @@ import type { Notification } from '@/types/api';
 
 import { getNotificationHref, type NotificationTarget } from '../notificationHref';
 
-export async function invalidateNotificationQueries(): Promise<void> {
+async function invalidateNotificationQueries(): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
     queryClient.invalidateQueries({ queryKey: queryKeys.unreadCounts }),
