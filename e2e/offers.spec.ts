@@ -33,9 +33,9 @@ test('a paid and accepted offer books the job, declines the other applicants and
     bookerPage.getByText('Booked', { exact: true }).filter({ visible: true }).first(),
   ).toBeVisible();
   await bookerPage.goto(`/jobs/${job.id}/applicants`);
-  await expect(bookerPage.getByRole('button', { name: 'Mina Kowal' }).locator('..')).toContainText(
-    'Declined',
-  );
+  await expect(
+    bookerPage.getByRole('button', { name: 'Mina Kowal', exact: true }).locator('..'),
+  ).toContainText('Declined');
   for (const page of [bookerPage, performerPage]) {
     const day = await openCalendarDay(page, job.date);
     await expect(day.getByTestId('calendar-marker-success')).toBeVisible();
