@@ -47,7 +47,7 @@ var loadSearchIndex = sync.OnceValue(func() []searchEntry {
 // "Newport, Isle of Wight", ranks the towns of that county or region above those of country.
 func SearchTowns(query, country string, limit int) []Town {
 	name, area, _ := strings.Cut(query, ",")
-	scores := scoreTowns(normalizeName(name), normalizeName(area), country)
+	scores := scoreTowns(normalizeName(name), normalizeName(area), strings.TrimSpace(country))
 	matches := slices.SortedFunc(maps.Keys(scores), func(a, b *Town) int {
 		return cmp.Or(scores[b]-scores[a], b.population-a.population, a.ID-b.ID)
 	})

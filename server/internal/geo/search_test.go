@@ -43,6 +43,10 @@ func TestSearchTownsRanksCountryAbovePopulation(t *testing.T) {
 	require.Equal(t, "Ontario", SearchTowns("london", "CA", 1)[0].Region)
 }
 
+func TestSearchTownsIgnoresCaseAndSpacesInCountry(t *testing.T) {
+	require.Equal(t, "Ontario", SearchTowns("london", " ca ", 1)[0].Region)
+}
+
 func TestSearchTownsRanksLargerTownFirst(t *testing.T) {
 	require.Equal(t, "GB", SearchTowns("london", "", 1)[0].Country)
 }

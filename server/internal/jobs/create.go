@@ -29,13 +29,15 @@ func createJob(ctx context.Context, tx *postgres.Tx, bookerID uuid.UUID, request
 	if err != nil {
 		return err
 	}
-	switch existing, err := tx.GetJob(ctx, request.ID); {
-	case err == nil && existing.BookerID == bookerID:
-		return nil
-	case err == nil:
-		return apperror.ErrIDConflict
-	case !postgres.IsNoRows(err):
+	existing, err := postgres.MapOptional(tx.GetJob(ctx, request.ID))
+	if err != nil {
 		return fmt.Errorf("get job %s: %w", request.ID, err)
+	}
+	if existing != nil {
+		if existing.BookerID != bookerID {
+			return apperror.ErrIDConflict
+		}
+		return nil
 	}
 
 	job, err := applyRequest(ctx, tx, db.Job{ID: request.ID, BookerID: bookerID}, request)

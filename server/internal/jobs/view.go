@@ -59,11 +59,12 @@ func (s *Service) GetJob(ctx context.Context, viewerID, jobID uuid.UUID) (api.Jo
 }
 
 func (s *Service) addPerformerFields(ctx context.Context, view api.Job, job db.Job, viewerID uuid.UUID, now time.Time) (api.Job, error) {
-	availability, err := s.database.GetJobPerformer(ctx, db.GetJobPerformerParams{JobID: job.ID, PerformerID: viewerID})
-	switch {
-	case err != nil && !postgres.IsNoRows(err):
+	availability, err := postgres.MapOptional(s.database.GetJobPerformer(ctx, db.GetJobPerformerParams{JobID: job.ID, PerformerID: viewerID}))
+	if err != nil {
 		return api.Job{}, fmt.Errorf("get availability for job %s: %w", job.ID, err)
-	case !jobmodel.IsListed(job, now):
+	}
+	switch {
+	case availability == nil, !jobmodel.IsListed(job, now):
 	case availability.HasOverlappingBooking:
 		view.ScheduleConflict = new(api.ScheduleConflictBooking)
 	case availability.HasUnavailableDate:

@@ -150,3 +150,20 @@ func TestMonthUsesVenueLocalStartDate(t *testing.T) {
 func TestMonthRefusesInvalidValue(t *testing.T) {
 	servertest.New(t).SignUp().TryListScheduleMonth("2027-13").RequireFieldError("month", api.FieldErrorCodeInvalid)
 }
+
+func TestBlockHidesJobFromScheduleOfApplicant(t *testing.T) {
+	application := servertest.New(t).CreateApplication(servertest.JobOptions{})
+
+	application.Booker.BlockUser(application.PerformerID)
+
+	require.Empty(t, application.Performer.ListSchedule())
+}
+
+func TestBlockKeepsCancelledBookingInSchedule(t *testing.T) {
+	booking := servertest.New(t).CreateBooking(servertest.JobOptions{})
+	booking.Performer.CancelBooking(booking.ID)
+
+	booking.Booker.BlockUser(booking.PerformerID)
+
+	require.Equal(t, []uuid.UUID{booking.JobID}, convert.Slice(booking.Performer.ListSchedule(), getJobID))
+}

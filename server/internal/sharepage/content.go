@@ -64,12 +64,12 @@ func GetJobPage(ctx context.Context, database *postgres.Database, jobID uuid.UUI
 
 // GetProfilePage links to a profile in the app. Profiles are for signed-in users, so the page holds no personal data.
 func GetProfilePage(ctx context.Context, database *postgres.Database, userID uuid.UUID) (Page, error) {
-	user, err := database.GetUser(ctx, userID)
-	switch {
-	case postgres.IsNoRows(err), user.DeletedAt != nil, user.SuspendedAt != nil:
-		return missingPage, nil
-	case err != nil:
+	user, err := postgres.MapOptional(database.GetUser(ctx, userID))
+	if err != nil {
 		return Page{}, fmt.Errorf("get user %s: %w", userID, err)
+	}
+	if user == nil || user.DeletedAt != nil || user.SuspendedAt != nil {
+		return missingPage, nil
 	}
 	return Page{
 		StatusCode:  http.StatusOK,
