@@ -39,7 +39,9 @@ WITH probed AS (
         LIMIT sqlc.arg(row_limit)::integer
     ) AS nearby
     ORDER BY days.day_number
-    FETCH FIRST (sqlc.arg(row_limit)::integer) ROWS WITH TIES
+    -- The subquery hides the limit from the planner. A known limit would make every custom plan look
+    -- cheaper than the cached one, and planning takes longer than the query.
+    FETCH FIRST (SELECT sqlc.arg(row_limit)::integer) ROWS WITH TIES
 ), page AS (
     SELECT probed.id, probed.distance_km FROM probed
     ORDER BY probed.local_date, probed.distance_km, probed.starts_at, probed.id
