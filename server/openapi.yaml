@@ -1786,7 +1786,7 @@ components:
           type: string
           minLength: 1
           maxLength: 128
-          x-oapi-codegen-extra-tags: { validate: 'notblank,max=128' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=128' }
 
     Session:
       type: object
@@ -2057,7 +2057,7 @@ components:
           type: string
           minLength: 1
           maxLength: 128
-          x-oapi-codegen-extra-tags: { validate: 'notblank,max=128' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=128' }
         newPassword:
           type: string
           minLength: 10
@@ -2103,7 +2103,8 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Money' }
           description: >-
-            Owed to the caller, and refunded to the bookers unless payout details are added.
+            Owed to the caller, and refunded to the bookers unless payout details are added or
+            corrected.
 
     DataExport:
       description: Everything stored about the caller, keyed by kind of record.
