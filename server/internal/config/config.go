@@ -2,9 +2,11 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 	"reflect"
 	"strings"
 
@@ -17,7 +19,7 @@ type Config struct {
 	DatabaseURL      string     `env:"DATABASE_URL" validate:"required"`
 	HTTPAddr         string     `env:"HTTP_ADDR" envDefault:":8080" validate:"contains=:"`
 	MetricsAddr      string     `env:"METRICS_ADDR" validate:"omitempty,contains=:"`
-	PublicURL        string     `env:"PUBLIC_URL" envDefault:"http://localhost:8080" validate:"http_url"`
+	PublicURL        string     `env:"PUBLIC_URL" validate:"omitempty,http_url"`
 	OperatorEmail    string     `env:"OPERATOR_EMAIL" validate:"required_with=SMTP.Host,omitempty,email"`
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
 	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"info"`
@@ -63,21 +65,30 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, findUnparsableVariables(environment)
 	}
-	cfg.PublicURL = strings.TrimRight(cfg.PublicURL, "/")
 	for index, proxy := range cfg.TrustedProxies {
 		cfg.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	if cfg.SMSGatewayDomain != "" && cfg.SMTP.Host == "" {
 		return Config{}, errors.New("SMTP_HOST is required with SMS_GATEWAY_DOMAIN")
 	}
-	return cfg, validateConfig(cfg)
+	if err := validateConfig(cfg); err != nil {
+		return Config{}, err
+	}
+	_, port, err := net.SplitHostPort(cfg.HTTPAddr)
+	if err != nil {
+		return Config{}, fmt.Errorf("HTTP_ADDR: %w", err)
+	}
+	cfg.PublicURL = cmp.Or(strings.TrimRight(cfg.PublicURL, "/"), "http://localhost:"+port)
+	return cfg, nil
 }
 
 // findUnparsableVariables parses each variable alone, because env's errors name only struct fields.
 func findUnparsableVariables(environment map[string]string) error {
 	var errs []error
 	for name, value := range environment {
-		if _, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}}); err != nil {
+		if _, err := env.ParseAsWithOptions[Config](
+			env.Options{Environment: map[string]string{name: value}},
+		); err != nil {
 			errs = append(errs, fmt.Errorf("%s: %w", name, err))
 		}
 	}

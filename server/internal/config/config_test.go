@@ -17,6 +17,13 @@ func TestLoadNeedsOnlyDatabaseURL(t *testing.T) {
 	require.Equal(t, ":8080", cfg.HTTPAddr)
 }
 
+func TestPublicURLDefaultsToPortOfHTTPAddr(t *testing.T) {
+	cfg, err := config.Load(map[string]string{"DATABASE_URL": "postgres:///understudy", "HTTP_ADDR": ":9000"})
+
+	require.NoError(t, err)
+	require.Equal(t, "http://localhost:9000", cfg.PublicURL)
+}
+
 func TestLoadNamesInvalidVariable(t *testing.T) {
 	for _, testCase := range []struct{ name, value, expectedMessage string }{
 		{"DATABASE_URL", "", "DATABASE_URL is required"},
