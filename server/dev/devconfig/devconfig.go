@@ -23,6 +23,7 @@ func Load(overrides map[string]string) (config.Config, error) {
 		"RATE_LIMIT_SIGN_INS_PER_MINUTE":        rateLimit,
 		"RATE_LIMIT_PASSWORD_ATTEMPTS_PER_HOUR": rateLimit,
 		"RATE_LIMIT_CODES_PER_HOUR":             rateLimit,
+		"RATE_LIMIT_SMS_PER_HOUR":               rateLimit,
 		"RATE_LIMIT_UPLOADS_PER_HOUR":           rateLimit,
 		"RATE_LIMIT_MESSAGES_PER_MINUTE":        rateLimit,
 		"RATE_LIMIT_REPORTS_PER_HOUR":           rateLimit,
@@ -41,8 +42,12 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 	poolConfig.ConnConfig.Database = "postgres"
 	conn, err := pgx.ConnectConfig(ctx, poolConfig.ConnConfig)
 	if err != nil {
-		return fmt.Errorf("%w\n\nStart PostgreSQL, or set DATABASE_URL to a server and a role that may create databases:\n"+
-			"  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/%s", err, name)
+		return fmt.Errorf(
+			"%w\n\nStart PostgreSQL, or set DATABASE_URL to a server and a role that may create databases:\n"+
+				"  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/%s",
+			err,
+			name,
+		)
 	}
 	defer conn.Close(ctx)
 	return CreateMissingDatabase(ctx, conn, name)
@@ -51,7 +56,8 @@ func CreateDatabase(ctx context.Context, databaseURL string) error {
 // CreateMissingDatabase is CreateDatabase on an open connection to the same server.
 func CreateMissingDatabase(ctx context.Context, conn *pgx.Conn, name string) error {
 	var exists bool
-	if err := conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists); err != nil {
+	err := conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
+	if err != nil {
 		return fmt.Errorf("look up database %s: %w", name, err)
 	}
 	if exists {

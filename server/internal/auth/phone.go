@@ -18,7 +18,11 @@ const signupTokenLifetime = 15 * time.Minute
 
 var (
 	errSMSUnavailable     = apperror.NewProviderUnavailable("sms")
-	errSignupTokenExpired = apperror.NewFieldError("signupToken", api.FieldErrorCodeExpired, "has expired, was already used or is unknown")
+	errSignupTokenExpired = apperror.NewFieldError(
+		"signupToken",
+		api.FieldErrorCodeExpired,
+		"has expired, was already used or is unknown",
+	)
 )
 
 // RequestPhoneCode sends a code by SMS. The response is the same for known and unknown numbers.
@@ -30,7 +34,14 @@ func (s *Service) RequestPhoneCode(ctx context.Context, request api.PhoneCodeReq
 	if err != nil {
 		return api.CodeDelivery{}, err
 	}
-	if err := s.database.RunTx(ctx, func(tx *postgres.Tx) error { return reserveCode(ctx, tx, phone) }); err != nil {
+	err = s.database.RunTx(ctx, func(tx *postgres.Tx) error {
+		if err := reserveCode(ctx, tx, phone); err != nil {
+			return err
+		}
+		// All clients share this limit, which bounds the cost of requests from many addresses.
+		return s.smsLimiter.TakeToken("all")
+	})
+	if err != nil {
 		return api.CodeDelivery{}, err
 	}
 	code, err := s.generateCode(ctx, phone)

@@ -5,10 +5,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
+	"understudy/server/internal/config"
 	"understudy/server/internal/mail"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/ratelimit"
@@ -25,11 +27,23 @@ type Service struct {
 	codeSender      CodeSender
 	mailSender      mail.Sender
 	passwordLimiter *ratelimit.Limiter
+	smsLimiter      *ratelimit.Limiter
 }
 
 // NewService returns the service. A nil sender makes the operations that need it unavailable.
-func NewService(database *postgres.Database, codeSender CodeSender, mailSender mail.Sender, passwordLimiter *ratelimit.Limiter) *Service {
-	return &Service{database: database, codeSender: codeSender, mailSender: mailSender, passwordLimiter: passwordLimiter}
+func NewService(
+	database *postgres.Database,
+	codeSender CodeSender,
+	mailSender mail.Sender,
+	limits config.RateLimits,
+) *Service {
+	return &Service{
+		database:        database,
+		codeSender:      codeSender,
+		mailSender:      mailSender,
+		passwordLimiter: ratelimit.New("password attempts", limits.PasswordAttemptsPerHour, time.Hour, database.Now),
+		smsLimiter:      ratelimit.New("text messages", limits.SMSPerHour, time.Hour, database.Now),
+	}
 }
 
 // RegisterWorkers adds the worker that mails password reset codes.

@@ -54,6 +54,7 @@ type RateLimits struct {
 	SignInsPerMinute        int `env:"RATE_LIMIT_SIGN_INS_PER_MINUTE" envDefault:"60" validate:"min=1"`
 	PasswordAttemptsPerHour int `env:"RATE_LIMIT_PASSWORD_ATTEMPTS_PER_HOUR" envDefault:"30" validate:"min=1"`
 	CodesPerHour            int `env:"RATE_LIMIT_CODES_PER_HOUR" envDefault:"60" validate:"min=1"`
+	SMSPerHour              int `env:"RATE_LIMIT_SMS_PER_HOUR" envDefault:"500" validate:"min=1"`
 	UploadsPerHour          int `env:"RATE_LIMIT_UPLOADS_PER_HOUR" envDefault:"60" validate:"min=1"`
 	MessagesPerMinute       int `env:"RATE_LIMIT_MESSAGES_PER_MINUTE" envDefault:"120" validate:"min=1"`
 	ReportsPerHour          int `env:"RATE_LIMIT_REPORTS_PER_HOUR" envDefault:"20" validate:"min=1"`

@@ -72,7 +72,8 @@ func TestPasswordAttemptsAreLimitedPerAccount(t *testing.T) {
 	server := servertest.New(t, servertest.WithEnvironment("RATE_LIMIT_PASSWORD_ATTEMPTS_PER_HOUR", "1"))
 	user, otherUser := server.SignUp(), server.SignUp()
 
-	server.TryLogIn(user.Email, "incorrect password").RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
+	response := server.TryLogIn(user.Email, "incorrect password")
+	response.RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
 
 	server.TryLogIn(user.Email, servertest.Password).RequireRateLimited(time.Hour)
 	server.TryLogIn(otherUser.Email, servertest.Password).RequireSuccess()
@@ -85,6 +86,15 @@ func TestCodeRequestsAreLimitedAcrossRecipients(t *testing.T) {
 	apiError := server.TryRequestPhoneCode("+447400123457").RequireRateLimited(time.Hour)
 
 	require.Contains(t, apiError.Message, "rate limit on codes")
+}
+
+func TestTextMessagesAreLimitedAcrossClients(t *testing.T) {
+	server := servertest.New(t, servertest.WithEnvironment("RATE_LIMIT_SMS_PER_HOUR", "1"), withLoopbackProxy)
+	server.RequestPhoneCode("+447400123456")
+
+	server.Anonymous.Header.Set("X-Forwarded-For", "203.0.113.1")
+
+	server.TryRequestPhoneCode("+447400123457").RequireRateLimited(time.Hour)
 }
 
 func TestReportsAreLimitedPerUser(t *testing.T) {

@@ -34,13 +34,12 @@ func newServices(cfg config.Config, database *postgres.Database, deps Dependenci
 	if err != nil {
 		return httpapi.Services{}, fmt.Errorf("open photo store: %w", err)
 	}
-	passwordLimiter := ratelimit.New("password attempts", cfg.RateLimits.PasswordAttemptsPerHour, time.Hour, database.Now)
 	messageLimiter := ratelimit.New("messages", cfg.RateLimits.MessagesPerMinute, time.Minute, database.Now)
 	jobService := jobs.NewService(database, cfg.PublicURL)
 	paymentService := payments.NewService(database, deps.PaymentsService)
 	return httpapi.Services{
 		Accounts:      accounts.NewService(database),
-		Auth:          auth.NewService(database, deps.CodeSender, deps.MailSender, passwordLimiter),
+		Auth:          auth.NewService(database, deps.CodeSender, deps.MailSender, cfg.RateLimits),
 		Chat:          chat.NewService(database, messageLimiter),
 		Hiring:        hiring.NewService(database, jobService, paymentService),
 		Hub:           realtime.NewHub(database, deps.Logger),
@@ -60,7 +59,11 @@ func newServices(cfg config.Config, database *postgres.Database, deps Dependenci
 
 func newWorkers(cfg config.Config, services httpapi.Services, deps Dependencies) *river.Workers {
 	workers := river.NewWorkers()
-	river.AddWorker(workers, &mail.OperatorWorker{Sender: deps.MailSender, Address: cfg.OperatorEmail, Logger: deps.Logger})
+	river.AddWorker(workers, &mail.OperatorWorker{
+		Sender:  deps.MailSender,
+		Address: cfg.OperatorEmail,
+		Logger:  deps.Logger,
+	})
 	services.Auth.RegisterWorkers(workers)
 	services.Matching.RegisterWorkers(workers)
 	services.Notifications.RegisterWorkers(workers)
