@@ -31,7 +31,7 @@ Actions, recorded in the audit log:
   retry-payment PAYMENT_ID     attempt an unconfirmed hold or settlement again
 
 Flags:
-  -operator NAME               who acts (default $USER)
+  -operator NAME               who acts (default: your user name)
   -note TEXT                   why; it outlives account deletion, so use no personal data
 `
 
