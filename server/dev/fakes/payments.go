@@ -29,10 +29,16 @@ type PaymentOutcome string
 
 // The outcomes of a call. A timeout happens before or after the call takes effect.
 const (
-	PaymentSuccess       PaymentOutcome = "success"
-	PaymentFailure       PaymentOutcome = "failure"
+	PaymentSuccess       PaymentOutcome = "succeed"
+	PaymentFailure       PaymentOutcome = "fail"
 	PaymentTimeoutBefore PaymentOutcome = "timeout_before"
 	PaymentTimeoutAfter  PaymentOutcome = "timeout_after"
+)
+
+// Every value of the two types above.
+var (
+	PaymentOperationTypes = []PaymentOperationType{PaymentHold, PaymentRelease, PaymentRefund, PaymentAddPayout}
+	PaymentOutcomes       = []PaymentOutcome{PaymentSuccess, PaymentFailure, PaymentTimeoutBefore, PaymentTimeoutAfter}
 )
 
 const defaultFailureReason = "Your card was declined."

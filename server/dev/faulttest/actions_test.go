@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"pgregory.net/rapid"
 
+	"understudy/server/dev/fakes"
 	"understudy/server/dev/servertest"
 	"understudy/server/internal/api"
 )
@@ -122,7 +123,7 @@ func (m *stateMachine) MoveClock(t *rapid.T) {
 
 func (m *stateMachine) InjectProviderFault(t *rapid.T) {
 	m.server.Payments.SetNextOutcome(
-		rapid.SampledFrom(operationTypes).Draw(t, "operation"),
+		rapid.SampledFrom(fakes.PaymentOperationTypes).Draw(t, "operation"),
 		rapid.SampledFrom(providerFaults).Draw(t, "fault"),
 		"",
 	)

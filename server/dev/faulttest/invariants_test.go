@@ -104,7 +104,7 @@ func requireInvariants(server *servertest.Server, invariants []invariant) {
 func requireConsistentEnd(server *servertest.Server) {
 	server.T.Helper()
 	requireInvariants(server, stateInvariants)
-	for _, operationType := range operationTypes {
+	for _, operationType := range fakes.PaymentOperationTypes {
 		server.Payments.SetNextOutcome(operationType, fakes.PaymentSuccess, "")
 	}
 	server.AdvanceClock(28 * 24 * time.Hour)

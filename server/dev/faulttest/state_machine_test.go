@@ -17,12 +17,6 @@ import (
 const userCount = 4
 
 var (
-	operationTypes = []fakes.PaymentOperationType{
-		fakes.PaymentHold,
-		fakes.PaymentRelease,
-		fakes.PaymentRefund,
-		fakes.PaymentAddPayout,
-	}
 	providerFaults = []fakes.PaymentOutcome{fakes.PaymentFailure, fakes.PaymentTimeoutBefore, fakes.PaymentTimeoutAfter}
 	startOffsets   = []time.Duration{
 		time.Hour,

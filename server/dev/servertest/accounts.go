@@ -32,7 +32,10 @@ func (u *User) DeleteAccount() {
 // SuspendUser does what the operator's suspend-user command does.
 func (s *Server) SuspendUser(userID uuid.UUID) {
 	ctx := s.T.Context()
-	require.NoError(s.T, s.Database.RunTx(ctx, func(tx *postgres.Tx) error { return accounts.SuspendUser(ctx, tx, userID) }))
+	require.NoError(
+		s.T,
+		s.Database.RunTx(ctx, func(tx *postgres.Tx) error { return accounts.SuspendUser(ctx, tx, userID) }),
+	)
 }
 
 // NewReportRequest returns a valid report of the profile of userID.
@@ -52,4 +55,8 @@ func (u *User) ReportUser(userID uuid.UUID, edits ...func(*api.ReportRequest)) u
 	}
 	u.TryCreateReport(request).RequireSuccess()
 	return request.ID
+}
+
+func (u *User) GetDeletionPreview() api.DeletionPreview {
+	return Decode[api.DeletionPreview](u.Read(u.API.GetDeletionPreview(u.T.Context())))
 }

@@ -84,7 +84,3 @@ func (u *User) TryRateBooking(bookingID uuid.UUID, stars int32) *Response {
 func (u *User) RateBooking(bookingID uuid.UUID, stars int32) api.Rating {
 	return Decode[api.Rating](u.TryRateBooking(bookingID, stars))
 }
-
-func (u *User) GetDeletionPreview() api.DeletionPreview {
-	return Decode[api.DeletionPreview](u.Read(u.API.GetDeletionPreview(u.T.Context())))
-}

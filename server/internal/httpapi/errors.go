@@ -48,7 +48,8 @@ func (h *handler) writeError(w http.ResponseWriter, r *http.Request, err error) 
 	}
 	status := cmp.Or(statusByCode[appErr.Code], http.StatusConflict)
 	if status >= http.StatusInternalServerError {
-		h.logger.ErrorContext(r.Context(), "request failed", "request_id", w.Header().Get(requestIDHeader), "route", r.Pattern, "error", err)
+		requestID := w.Header().Get(requestIDHeader)
+		h.logger.ErrorContext(r.Context(), "request failed", "request_id", requestID, "route", r.Pattern, "error", err)
 	}
 	if status == http.StatusUnauthorized {
 		w.Header().Set("WWW-Authenticate", "Bearer")
@@ -74,10 +75,18 @@ func toDecodingError(err error) error {
 		return apperror.NewFieldError(paramErr.ParamName, api.FieldErrorCodeRequired, "is required")
 	}
 	if paramErr, ok := errors.AsType[*api.InvalidParamFormatError](err); ok {
-		return apperror.NewFieldError(paramErr.ParamName, api.FieldErrorCodeInvalid, "is malformed: "+paramErr.Err.Error())
+		return apperror.NewFieldError(
+			paramErr.ParamName,
+			api.FieldErrorCodeInvalid,
+			"does not have its declared type or format",
+		)
 	}
 	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		return apperror.NewFieldError(cmp.Or(typeErr.Field, "body"), api.FieldErrorCodeInvalid, "does not accept a JSON "+typeErr.Value)
+		return apperror.NewFieldError(
+			cmp.Or(typeErr.Field, "body"),
+			api.FieldErrorCodeInvalid,
+			"does not accept a JSON "+typeErr.Value,
+		)
 	}
 	return apperror.NewFieldError("body", api.FieldErrorCodeInvalid, "is malformed: "+err.Error())
 }

@@ -89,11 +89,15 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	operations := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{validator.validateRequests}, api.StrictHTTPServerOptions{
+	middleware := []api.StrictMiddlewareFunc{validator.validateRequests}
+	operations := api.NewStrictHandlerWithOptions(h, middleware, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  h.writeDecodingError,
 		ResponseErrorHandlerFunc: h.writeError,
 	})
-	api.HandlerWithOptions(operations, api.StdHTTPServerOptions{BaseRouter: router, ErrorHandlerFunc: h.writeDecodingError})
+	api.HandlerWithOptions(operations, api.StdHTTPServerOptions{
+		BaseRouter:       router,
+		ErrorHandlerFunc: h.writeDecodingError,
+	})
 	router.mux.HandleFunc("GET /ws", h.serveSocket)
 
 	return h.observeRequests(options.Metrics, h.recoverPanics(h.setDefaultHeaders(router))), nil

@@ -31,6 +31,8 @@ func newRateLimits(cfg config.Config, now func() time.Time) (map[string]requestC
 
 	checkSignIns := newCheck("sign-ins", cfg.RateLimits.SignInsPerMinute, time.Minute, getAddressKey)
 	checkCodes := newCheck("codes", cfg.RateLimits.CodesPerHour, time.Hour, getAddressKey)
+	checkUploads := newCheck("uploads", cfg.RateLimits.UploadsPerHour, time.Hour, getUserKey)
+	checkReports := newCheck("reports", cfg.RateLimits.ReportsPerHour, time.Hour, getUserKey)
 	return map[string]requestCheck{
 		"POST /auth/signup":                 checkSignIns,
 		"POST /auth/login":                  checkSignIns,
@@ -39,8 +41,8 @@ func newRateLimits(cfg config.Config, now func() time.Time) (map[string]requestC
 		"PUT /me/phone":                     checkSignIns,
 		"POST /auth/code/request":           checkCodes,
 		"POST /auth/password-reset/request": checkCodes,
-		"PUT /photos/{id}":                  newCheck("uploads", cfg.RateLimits.UploadsPerHour, time.Hour, getUserKey),
-		"POST /reports":                     newCheck("reports", cfg.RateLimits.ReportsPerHour, time.Hour, getUserKey),
+		"PUT /photos/{id}":                  checkUploads,
+		"POST /reports":                     checkReports,
 	}, nil
 }
 

@@ -38,7 +38,13 @@ func newRouter(h *handler) (*router, error) {
 	if err != nil {
 		return nil, err
 	}
-	rt := &router{handler: h, contract: contract, rateLimits: rateLimits, mux: http.NewServeMux(), pathMux: http.NewServeMux()}
+	rt := &router{
+		handler:    h,
+		contract:   contract,
+		rateLimits: rateLimits,
+		mux:        http.NewServeMux(),
+		pathMux:    http.NewServeMux(),
+	}
 	rt.mux.HandleFunc("/", rt.serveUnmatched)
 	for path := range contract.Paths.Map() {
 		rt.pathMux.Handle(path, http.NotFoundHandler())
@@ -80,7 +86,8 @@ func (rt *router) HandleFunc(pattern string, serveOperation func(http.ResponseWr
 
 func (rt *router) serveUnmatched(w http.ResponseWriter, r *http.Request) {
 	if _, path := rt.pathMux.Handler(r); path != "" {
-		rt.handler.writeError(w, r, apperror.New(api.ErrorCodeMethodNotAllowed, path+" does not support method "+r.Method))
+		message := path + " does not support method " + r.Method
+		rt.handler.writeError(w, r, apperror.New(api.ErrorCodeMethodNotAllowed, message))
 		return
 	}
 	rt.handler.writeError(w, r, apperror.ErrNotFound)

@@ -16,9 +16,11 @@ import (
 	"understudy/server/internal/apperror"
 )
 
-// namespaceNoise matches what a validator namespace has beyond the JSON path: the struct's name,
+// nonPathPattern matches what a validator namespace has beyond the JSON path: the struct's name,
 // the request object's Body or Params field, and array indexes.
-var namespaceNoise = regexp.MustCompile(`^\w+\.(Body\.|Params\.)?|\[\d+\]`)
+var nonPathPattern = regexp.MustCompile(`^\w+\.(Body\.|Params\.)?|\[\d+\]`)
+
+var lengthUnits = map[reflect.Kind]string{reflect.String: "characters", reflect.Slice: "items"}
 
 // requestValidator enforces the `validate` tags that the contract puts on the generated types.
 type requestValidator struct {
@@ -74,13 +76,13 @@ func (v *requestValidator) validateStruct(value any) error {
 	var fieldErrors apperror.FieldErrors
 	for _, violation := range violations {
 		code, cause := describeViolation(violation)
-		fieldErrors.Add(namespaceNoise.ReplaceAllString(violation.Namespace(), ""), code, cause)
+		fieldErrors.Add(nonPathPattern.ReplaceAllString(violation.Namespace(), ""), code, cause)
 	}
 	return fieldErrors.Err()
 }
 
 func describeViolation(violation validator.FieldError) (api.FieldErrorCode, string) {
-	lengthUnit, hasLength := map[reflect.Kind]string{reflect.String: "characters", reflect.Slice: "items"}[violation.Kind()]
+	lengthUnit, hasLength := lengthUnits[violation.Kind()]
 	switch tag, param := violation.Tag(), violation.Param(); {
 	case tag == "required", tag == "notblank", tag == "min" && param == "1" && hasLength:
 		return api.FieldErrorCodeRequired, "must not be empty"
@@ -93,7 +95,8 @@ func describeViolation(violation validator.FieldError) (api.FieldErrorCode, stri
 	case tag == "max":
 		return api.FieldErrorCodeTooLarge, "must be at most " + param
 	case tag == "enum":
-		return api.FieldErrorCodeInvalid, fmt.Sprintf("must be a member of %s, got %.80q", violation.Type().Name(), violation.Value())
+		enumName := violation.Type().Name()
+		return api.FieldErrorCodeInvalid, fmt.Sprintf("must be a member of %s, got %.80q", enumName, violation.Value())
 	case tag == "oneof":
 		return api.FieldErrorCodeInvalid, "must be one of " + strings.ReplaceAll(param, " ", ", ")
 	case tag == "localtime":

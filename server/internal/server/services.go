@@ -71,13 +71,3 @@ func newWorkers(cfg config.Config, services httpapi.Services, deps Dependencies)
 	services.Photos.RegisterWorkers(workers)
 	return workers
 }
-
-func listSweeps(services httpapi.Services) []sweep {
-	return []sweep{
-		{name: "hiring", run: services.Hiring.RunSweep},
-		{name: "plans", run: services.Plans.RunSweep},
-		{name: "matching", run: services.Matching.RunSweep},
-		{name: "auth", run: services.Auth.RunSweep},
-		{name: "photos", run: services.Photos.RunSweep},
-	}
-}

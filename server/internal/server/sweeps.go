@@ -5,6 +5,8 @@ import (
 	"errors"
 	"fmt"
 	"time"
+
+	"understudy/server/internal/httpapi"
 )
 
 const sweepInterval = 15 * time.Second
@@ -13,6 +15,16 @@ const sweepInterval = 15 * time.Second
 type sweep struct {
 	name string
 	run  func(ctx context.Context) error
+}
+
+func listSweeps(services httpapi.Services) []sweep {
+	return []sweep{
+		{name: "hiring", run: services.Hiring.RunSweep},
+		{name: "plans", run: services.Plans.RunSweep},
+		{name: "matching", run: services.Matching.RunSweep},
+		{name: "auth", run: services.Auth.RunSweep},
+		{name: "photos", run: services.Photos.RunSweep},
+	}
 }
 
 // RunSweeps runs every sweep once. A failed sweep does not prevent the later ones.

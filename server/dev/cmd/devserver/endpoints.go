@@ -2,29 +2,20 @@ package main
 
 import (
 	"cmp"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"time"
 
 	"understudy/server/dev/fakes"
 	"understudy/server/dev/seed"
 	"understudy/server/dev/taskqueue"
-	"understudy/server/internal/api"
-	"understudy/server/internal/apperror"
 	"understudy/server/internal/server"
 )
 
 const maxAdvanceSeconds = 10 * 365 * 24 * 60 * 60
-
-var paymentOutcomes = map[string]fakes.PaymentOutcome{
-	"succeed":        fakes.PaymentSuccess,
-	"fail":           fakes.PaymentFailure,
-	"timeout_before": fakes.PaymentTimeoutBefore,
-	"timeout_after":  fakes.PaymentTimeoutAfter,
-}
 
 // endpoints lets the dev menu and the end-to-end tests control the fakes.
 type endpoints struct {
@@ -49,8 +40,11 @@ func addDevEndpoints(srv *server.Server, providers *fakes.Providers) http.Handle
 // setClock moves the clock in either direction and runs no sweep.
 func (e endpoints) setClock(r *http.Request) (any, error) {
 	var request struct{ Now time.Time }
-	if err := json.NewDecoder(r.Body).Decode(&request); err != nil || request.Now.IsZero() {
-		return nil, apperror.NewFieldError("now", api.FieldErrorCodeInvalid, "must be an RFC 3339 timestamp")
+	if err := decodeBody(r, &request); err != nil {
+		return nil, err
+	}
+	if request.Now.IsZero() {
+		return nil, newInvalidFieldError("now", "must be an RFC 3339 timestamp")
 	}
 	e.providers.Clock.Advance(request.Now.Sub(e.providers.Clock.Now()))
 	return map[string]any{"now": e.server.Database.Now()}, nil
@@ -58,8 +52,11 @@ func (e endpoints) setClock(r *http.Request) (any, error) {
 
 func (e endpoints) advanceClock(r *http.Request) (any, error) {
 	var request struct{ Seconds float64 }
-	if err := json.NewDecoder(r.Body).Decode(&request); err != nil || request.Seconds < 0 || request.Seconds > maxAdvanceSeconds {
-		return nil, apperror.NewFieldError("seconds", api.FieldErrorCodeInvalid, fmt.Sprintf("must be a number from 0 to %d", maxAdvanceSeconds))
+	if err := decodeBody(r, &request); err != nil {
+		return nil, err
+	}
+	if request.Seconds < 0 || request.Seconds > maxAdvanceSeconds {
+		return nil, newInvalidFieldError("seconds", fmt.Sprintf("must be from 0 to %d", maxAdvanceSeconds))
 	}
 	e.providers.Clock.Advance(time.Duration(request.Seconds * float64(time.Second)))
 	err := errors.Join(e.server.RunSweeps(r.Context()), taskqueue.Drain(r.Context(), e.server))
@@ -69,15 +66,20 @@ func (e endpoints) advanceClock(r *http.Request) (any, error) {
 func (e endpoints) setNextPaymentOutcome(r *http.Request) (any, error) {
 	var request struct {
 		Operation fakes.PaymentOperationType
-		Outcome   string
+		Outcome   fakes.PaymentOutcome
 		Reason    string
 	}
-	err := json.NewDecoder(r.Body).Decode(&request)
-	outcome, ok := paymentOutcomes[request.Outcome]
-	if err != nil || !ok {
-		return nil, apperror.NewFieldError("outcome", api.FieldErrorCodeInvalid, "must be succeed, fail, timeout_before or timeout_after")
+	if err := decodeBody(r, &request); err != nil {
+		return nil, err
 	}
-	e.providers.Payments.SetNextOutcome(cmp.Or(request.Operation, fakes.PaymentHold), outcome, request.Reason)
+	operation := cmp.Or(request.Operation, fakes.PaymentHold)
+	if !slices.Contains(fakes.PaymentOperationTypes, operation) {
+		return nil, newInvalidFieldError("operation", fmt.Sprintf("must be one of %v", fakes.PaymentOperationTypes))
+	}
+	if !slices.Contains(fakes.PaymentOutcomes, request.Outcome) {
+		return nil, newInvalidFieldError("outcome", fmt.Sprintf("must be one of %v", fakes.PaymentOutcomes))
+	}
+	e.providers.Payments.SetNextOutcome(operation, request.Outcome, request.Reason)
 	return struct{}{}, nil
 }
 
@@ -97,26 +99,11 @@ func (e endpoints) getLatestCode(r *http.Request) (any, error) {
 		code = e.providers.Mail.GetLatestCode(recipient)
 	}
 	if code == "" {
-		return nil, apperror.NewFieldError("recipient", api.FieldErrorCodeInvalid, fmt.Sprintf("%q has not been sent a code", recipient))
+		return nil, newInvalidFieldError("recipient", fmt.Sprintf("%q has not been sent a code", recipient))
 	}
 	return map[string]any{"code": code}, nil
 }
 
 func listLogins(*http.Request) (any, error) {
 	return map[string]any{"items": seed.Logins}, nil
-}
-
-func serveJSON(handle func(*http.Request) (any, error)) http.HandlerFunc {
-	return func(w http.ResponseWriter, r *http.Request) {
-		body, err := handle(r)
-		status := http.StatusOK
-		if appErr, ok := errors.AsType[*apperror.Error](err); ok {
-			status, body = http.StatusUnprocessableEntity, appErr.ToAPI()
-		} else if err != nil {
-			status, body = http.StatusInternalServerError, api.Error{Code: api.ErrorCodeInternalError, Message: err.Error()}
-		}
-		w.Header().Set("Content-Type", "application/json")
-		w.WriteHeader(status)
-		_ = json.NewEncoder(w).Encode(body)
-	}
 }

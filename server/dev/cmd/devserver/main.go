@@ -73,8 +73,11 @@ func runDevServer() error {
 
 func seedEmptyDatabase(ctx context.Context, srv *server.Server, providers *fakes.Providers) error {
 	var hasUsers bool
-	if err := srv.Database.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM users)").Scan(&hasUsers); err != nil || hasUsers {
+	if err := srv.Database.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM users)").Scan(&hasUsers); err != nil {
 		return err
+	}
+	if hasUsers {
+		return nil
 	}
 	// An interrupted seed would leave partial data that the next start treats as complete.
 	return seed.Run(context.WithoutCancel(ctx), srv, providers)
