@@ -2610,6 +2610,9 @@ components:
         isSuggested:
           type: boolean
           description: Suggested by a performer who cancelled.
+        latestOfferStatus:
+          allOf: [{ $ref: '#/components/schemas/OfferStatus' }]
+          description: Of the job's latest offer to this performer.
         allowedActions:
           type: array
           items: { $ref: '#/components/schemas/ApplicationAction' }
