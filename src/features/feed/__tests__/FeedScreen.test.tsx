@@ -4,7 +4,12 @@ import { fillField, pressButton, renderApp } from '@test/jest';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
-jest.mock('expo-location');
+// An automatic mock would load Expo's runtime again, which replaces the global fetch.
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
 
 const TRURO = { lat: 50.26526, lng: -5.05436 };
 
