@@ -16,7 +16,7 @@ $$;
 
 -- Every pair of a job and a user who could be hired for it. Queries select specific pairs.
 CREATE VIEW job_performers AS
-    SELECT jobs.id AS job_id, users.id AS performer_id, users.roles, users.rating_sum,
+    SELECT jobs.id AS job_id, users.id AS performer_id, users.roles,
         matches_act(users.act_kinds, users.skills, jobs.act_kind, jobs.skill) AS has_matching_act,
         distance_km(users.home_lat, users.home_lng, jobs.lat, jobs.lng) <= users.radius_km AS is_in_range,
         EXISTS (
@@ -55,23 +55,26 @@ CREATE VIEW job_candidate_sources AS
     FROM bookings
     WHERE bookings.suggested_performer_id IS NOT NULL;
 
--- The rows of job_candidate_sources whose performer works on the job's date, has no active
--- application, was not declined by the booker, and has not cancelled a booking of the job.
-CREATE VIEW job_candidates AS
-    SELECT sources.job_id, sources.starts_at, sources.performer_id, sources.source, sources.valid_from, sources.valid_until,
-        job_performers.has_matching_act, job_performers.is_in_range, job_performers.has_overlapping_booking,
-        job_performers.rating_sum
-    FROM job_candidate_sources AS sources
-    JOIN job_performers ON job_performers.job_id = sources.job_id AND job_performers.performer_id = sources.performer_id
-    WHERE 'performer' = ANY(job_performers.roles) AND NOT job_performers.has_unavailable_date
+-- The rows of job_performers whose performer works on the job's date, has no active application,
+-- was not declined by the booker, and has not cancelled a booking of the job.
+CREATE VIEW job_eligible_performers AS
+    SELECT pairs.job_id, pairs.performer_id, pairs.has_matching_act, pairs.is_in_range, pairs.has_overlapping_booking
+    FROM job_performers AS pairs
+    WHERE 'performer' = ANY(pairs.roles) AND NOT pairs.has_unavailable_date
         AND NOT EXISTS (
             SELECT FROM applications
-            WHERE applications.job_id = sources.job_id AND applications.performer_id = sources.performer_id
+            WHERE applications.job_id = pairs.job_id AND applications.performer_id = pairs.performer_id
                 AND (applications.status IN ('applied', 'offered') OR applications.decline_reason = 'booker_declined')
         )
         AND NOT EXISTS (
-            SELECT FROM bookings WHERE bookings.job_id = sources.job_id AND bookings.performer_id = sources.performer_id
+            SELECT FROM bookings WHERE bookings.job_id = pairs.job_id AND bookings.performer_id = pairs.performer_id
         );
+
+CREATE VIEW job_candidates AS
+    SELECT sources.job_id, sources.starts_at, sources.performer_id, sources.source, sources.valid_from, sources.valid_until,
+        eligible.has_matching_act, eligible.is_in_range, eligible.has_overlapping_booking
+    FROM job_candidate_sources AS sources
+    JOIN job_eligible_performers AS eligible ON eligible.job_id = sources.job_id AND eligible.performer_id = sources.performer_id;
 
 -- The rows of job_candidates that warrant an alert. Earlier applicants get job_reopened instead.
 CREATE VIEW job_alert_recipients AS

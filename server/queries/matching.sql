@@ -16,15 +16,47 @@ SELECT EXISTS (
 );
 
 -- name: ListJobCandidates :many
--- A favorite of another act may still receive the offer, but is not listed.
-SELECT job_id, performer_id, rating_sum,
-    bool_or(source = 'suggestion') AS is_suggested,
-    bool_or(source = 'favorite') AS is_favorite,
-    bool_or(source = 'standby') AS on_standby
-FROM job_candidates
-WHERE job_id = ANY(@job_ids::uuid[]) AND valid_from <= @now AND valid_until > @now AND NOT has_overlapping_booking
-GROUP BY job_id, performer_id, rating_sum
-HAVING bool_or(has_matching_act OR source = 'suggestion');
+-- Returns up to row_limit candidates of each job. Performers are ranked first, so that the costly
+-- eligibility check stops when the page is full. OFFSET 0 keeps the planner to that order.
+SELECT jobs.id AS job_id, page.performer_id, page.source_rank, page.rating_sum,
+    page.is_suggested, page.is_favorite, page.on_standby, offers.status AS latest_offer_status
+FROM jobs
+CROSS JOIN LATERAL (
+    SELECT ranked.performer_id, ranked.source_rank, ranked.rating_sum, ranked.is_suggested, ranked.is_favorite, ranked.on_standby
+    FROM (
+        SELECT users.id AS performer_id, users.rating_sum,
+            min(array_position(ARRAY['suggestion', 'favorite', 'standby'], sources.source))::integer AS source_rank,
+            bool_or(sources.source = 'suggestion') AS is_suggested,
+            bool_or(sources.source = 'favorite') AS is_favorite,
+            bool_or(sources.source = 'standby') AS on_standby
+        FROM job_candidate_sources AS sources
+        JOIN users ON users.id = sources.performer_id
+        WHERE sources.job_id = jobs.id AND sources.valid_from <= @now AND sources.valid_until > @now
+        GROUP BY users.id
+        ORDER BY source_rank, users.rating_sum DESC, users.id
+        OFFSET 0
+    ) AS ranked
+    -- The two rating_sum values change sides because that column descends.
+    WHERE (ranked.source_rank, @after_rating_sum::integer, ranked.performer_id) > (@after_source_rank::integer, ranked.rating_sum, @after_id::uuid)
+        AND EXISTS (
+            SELECT FROM job_eligible_performers AS eligible
+            WHERE eligible.job_id = jobs.id AND eligible.performer_id = ranked.performer_id AND NOT eligible.has_overlapping_booking
+                -- A favorite of another act may still receive the offer, but is not listed.
+                AND (eligible.has_matching_act OR ranked.is_suggested)
+            OFFSET 0
+        )
+    ORDER BY ranked.source_rank, ranked.rating_sum DESC, ranked.performer_id
+    LIMIT @row_limit
+) AS page
+LEFT JOIN offers ON offers.id = (
+    SELECT latest.id FROM offers AS latest
+    WHERE latest.performer_id = page.performer_id AND latest.job_id = jobs.id
+    ORDER BY latest.created_at DESC
+    LIMIT 1
+)
+-- The subquery hides the array's length from the planner, which then reuses one cached plan.
+WHERE jobs.id = ANY(ARRAY(SELECT unnest(@job_ids::uuid[])))
+ORDER BY page.source_rank, page.rating_sum DESC, page.performer_id;
 
 -- name: CreateJobAlerts :many
 -- Returns the performers who had not been alerted since the job was last opened.

@@ -1,11 +1,8 @@
 package matching
 
 import (
-	"bytes"
-	"cmp"
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,7 +22,7 @@ type Candidate = db.ListJobCandidatesRow
 // candidateKey orders suggested performers first, then favorites, then the best rated.
 // The zero value precedes every candidate.
 type candidateKey struct {
-	Rank        int       `json:"rank"`
+	SourceRank  int32     `json:"sourceRank"`
 	RatingSum   int32     `json:"ratingSum"`
 	PerformerID uuid.UUID `json:"performerId"`
 }
@@ -48,13 +45,13 @@ func (s *Service) ListCandidates(ctx context.Context, bookerID, jobID uuid.UUID,
 		return api.CandidatePage{Items: []api.Candidate{}}, nil
 	}
 
-	candidates, err := LoadCandidates(ctx, s.database.Queries, now, jobID)
-	if err != nil {
-		return api.CandidatePage{}, err
-	}
-	candidates = slices.DeleteFunc(candidates, func(candidate Candidate) bool {
-		return compareKeys(getKey(candidate), page.After) <= 0
+	candidates, err := s.database.ListJobCandidates(ctx, db.ListJobCandidatesParams{
+		JobIDs: []uuid.UUID{jobID}, Now: now, RowLimit: page.RowLimit(),
+		AfterSourceRank: page.After.SourceRank, AfterRatingSum: page.After.RatingSum, AfterID: page.After.PerformerID,
 	})
+	if err != nil {
+		return api.CandidatePage{}, fmt.Errorf("list candidates of job %s: %w", jobID, err)
+	}
 	candidates, nextCursor := postgres.TrimPage(page, candidates, getKey)
 	performers, err := profiles.LoadSummaries(ctx, s.database.Queries, now,
 		convert.Slice(candidates, func(candidate Candidate) uuid.UUID { return candidate.PerformerID }))
@@ -68,43 +65,26 @@ func (s *Service) ListCandidates(ctx context.Context, bookerID, jobID uuid.UUID,
 	}
 	items := convert.Slice(candidates, func(candidate Candidate) api.Candidate {
 		return api.Candidate{
-			Performer:      performers[candidate.PerformerID],
-			OnStandby:      candidate.OnStandby,
-			IsFavorite:     candidate.IsFavorite,
-			IsSuggested:    candidate.IsSuggested,
-			AllowedActions: actions,
+			Performer:         performers[candidate.PerformerID],
+			OnStandby:         candidate.OnStandby,
+			IsFavorite:        candidate.IsFavorite,
+			IsSuggested:       candidate.IsSuggested,
+			LatestOfferStatus: convert.StringPointer[api.OfferStatus](candidate.LatestOfferStatus),
+			AllowedActions:    actions,
 		}
 	})
 	return api.CandidatePage{Items: items, NextCursor: nextCursor}, nil
 }
 
-// LoadCandidates returns every candidate of the given jobs, in the order of candidateKey.
-func LoadCandidates(ctx context.Context, queries *db.Queries, now time.Time, jobIDs ...uuid.UUID) ([]Candidate, error) {
-	candidates, err := queries.ListJobCandidates(ctx, db.ListJobCandidatesParams{JobIDs: jobIDs, Now: now})
+// LoadCandidates returns the first limit candidates of each job, in the order of candidateKey.
+func LoadCandidates(ctx context.Context, queries *db.Queries, now time.Time, limit int32, jobIDs ...uuid.UUID) ([]Candidate, error) {
+	candidates, err := queries.ListJobCandidates(ctx, db.ListJobCandidatesParams{JobIDs: jobIDs, Now: now, RowLimit: limit})
 	if err != nil {
-		return nil, fmt.Errorf("list job candidates: %w", err)
+		return nil, fmt.Errorf("list candidates of %d jobs: %w", len(jobIDs), err)
 	}
-	slices.SortFunc(candidates, func(a, b Candidate) int { return compareKeys(getKey(a), getKey(b)) })
 	return candidates, nil
 }
 
 func getKey(candidate Candidate) candidateKey {
-	key := candidateKey{RatingSum: candidate.RatingSum, PerformerID: candidate.PerformerID}
-	switch {
-	case candidate.IsSuggested:
-		key.Rank = 1
-	case candidate.IsFavorite:
-		key.Rank = 2
-	default:
-		key.Rank = 3
-	}
-	return key
-}
-
-func compareKeys(a, b candidateKey) int {
-	return cmp.Or(
-		cmp.Compare(a.Rank, b.Rank),
-		cmp.Compare(b.RatingSum, a.RatingSum),
-		bytes.Compare(a.PerformerID[:], b.PerformerID[:]),
-	)
+	return candidateKey{SourceRank: candidate.SourceRank, RatingSum: candidate.RatingSum, PerformerID: candidate.PerformerID}
 }

@@ -3,6 +3,7 @@ package schedule
 import (
 	"context"
 	"fmt"
+	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -47,26 +48,27 @@ func (s *Service) addHighlight(ctx context.Context, dashboard api.Dashboard) (ap
 	openJobs := slices.DeleteFunc(slices.Clone(dashboard.ActiveJobs), func(item api.ScheduleItem) bool {
 		return item.Status != api.ScheduleStatusOpen || !now.Before(item.Job.StartsAt)
 	})
-	candidates, err := matching.LoadCandidates(ctx, s.database.Queries, now,
+	firstCandidates, err := matching.LoadCandidates(ctx, s.database.Queries, now, 1,
 		convert.Slice(openJobs, func(item api.ScheduleItem) uuid.UUID { return item.Job.ID })...)
 	if err != nil {
 		return api.Dashboard{}, err
 	}
-	candidatesByJobID := map[uuid.UUID][]matching.Candidate{}
-	for _, candidate := range candidates {
-		candidatesByJobID[candidate.JobID] = append(candidatesByJobID[candidate.JobID], candidate)
-	}
 
 	for _, item := range openJobs {
-		if item.ApplicantCount > 0 || len(candidatesByJobID[item.Job.ID]) > 0 {
-			dashboard.Highlight, err = s.buildHighlight(ctx, item, candidatesByJobID[item.Job.ID])
+		hasCandidate := slices.ContainsFunc(firstCandidates, func(candidate matching.Candidate) bool { return candidate.JobID == item.Job.ID })
+		if item.ApplicantCount > 0 || hasCandidate {
+			dashboard.Highlight, err = s.buildHighlight(ctx, item)
 			return dashboard, err
 		}
 	}
 	return dashboard, nil
 }
 
-func (s *Service) buildHighlight(ctx context.Context, item api.ScheduleItem, candidates []matching.Candidate) (*api.DashboardHighlight, error) {
+func (s *Service) buildHighlight(ctx context.Context, item api.ScheduleItem) (*api.DashboardHighlight, error) {
+	candidates, err := matching.LoadCandidates(ctx, s.database.Queries, s.database.Now(), math.MaxInt32, item.Job.ID)
+	if err != nil {
+		return nil, err
+	}
 	highlight := &api.DashboardHighlight{Job: item.Job, ApplicantCount: item.ApplicantCount}
 	performerIDs, err := s.database.ListJobApplicantIDs(ctx, db.ListJobApplicantIDsParams{JobID: item.Job.ID, RowLimit: maxHighlightPerformerCount})
 	if err != nil {
