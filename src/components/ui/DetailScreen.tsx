@@ -48,6 +48,7 @@ export function DetailScreen({
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
           tabIndex={0}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[sharedStyles.screenContent, { paddingBottom: bottomInset }]}

@@ -1,8 +1,8 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
@@ -12,6 +12,7 @@ import { IsInSheetContext } from './contexts';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetContentProps {
   title: string;
@@ -34,14 +35,29 @@ export function SheetContent({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  useFocusedInputScroll(scrollViewRef, contentRef);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   // The sheet takes its height from the scroll content alone, so the content reserves the footer's
   // height as padding and the footer overlaps that padding.
   return (
     <IsInSheetContext value>
-      <View role="dialog" accessibilityLabel={title} style={styles.dialog}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
+      <View
+        role="dialog"
+        accessibilityLabel={title}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}
+      >
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}
+          >
             <Row>
               {leading}
               <Column gap="none" flex>
@@ -53,7 +69,7 @@ export function SheetContent({
               <IconButton icon={X} accessibilityLabel={t('ui.close')} onPress={onClose} />
             </Row>
             {children}
-          </Column>
+          </View>
         </BottomSheetScrollView>
         <Column
           gap="sm"
@@ -72,6 +88,6 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   dialog: { flex: 1 },
-  content: { paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, backgroundColor: colors.sheet },
 });

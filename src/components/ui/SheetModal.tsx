@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
+import { registerOpenSheet } from './sheetStore';
+
 interface SheetModalProps {
   /** Called when the user drags the sheet down, taps outside it or presses Android's Back. */
   onDismiss: () => void;
@@ -33,6 +35,7 @@ export function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
+  useEffect(() => registerOpenSheet(), []);
   useAndroidBack(onDismiss);
 
   return (

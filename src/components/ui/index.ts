@@ -43,6 +43,7 @@ export { ScreenIntro } from './ScreenIntro';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet, type SheetControlProps } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Skeleton } from './Skeleton';
 export { SliderField } from './SliderField';
 export { StepProgress } from './StepProgress';
