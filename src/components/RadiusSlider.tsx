@@ -4,30 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { SliderField } from '@/components/ui';
 import { CurrentUserContext } from '@/hooks/useCurrentUser';
 import type { DistanceUnit } from '@/types/api';
-import { formatDistance, MAX_RADIUS_KM } from '@/utils/distance';
+import { formatDistance, KM_PER_UNIT, MAX_RADIUS_KM } from '@/utils/distance';
 
 interface RadiusSliderProps {
   label: string;
+  /** In kilometres, whatever the unit shown. */
   value: number;
   onChange: (radiusKm: number) => void;
   /** Defaults to the user's unit, or to kilometres before sign-up. */
   distanceUnit?: DistanceUnit;
 }
 
-const STEP_KM = 5;
+/** In the unit shown. */
+const STEP = 5;
 
-export function RadiusSlider({ distanceUnit, ...sliderProps }: RadiusSliderProps): ReactElement {
+export function RadiusSlider({
+  label,
+  value,
+  onChange,
+  distanceUnit,
+}: RadiusSliderProps): ReactElement {
   const { t } = useTranslation();
   const user = use(CurrentUserContext);
-  const distance = formatDistance(sliderProps.value, distanceUnit ?? user?.distanceUnit ?? 'km');
+  const unit = distanceUnit ?? user?.distanceUnit ?? 'km';
+  const kmPerUnit = KM_PER_UNIT[unit];
 
   return (
     <SliderField
-      valueLabel={t('format.upTo', { distance })}
-      minimumValue={STEP_KM}
-      maximumValue={MAX_RADIUS_KM}
-      step={STEP_KM}
-      {...sliderProps}
+      label={label}
+      valueLabel={t('format.upTo', { distance: formatDistance(value, unit) })}
+      value={Math.round(value / kmPerUnit)}
+      onChange={(distance) => onChange(Math.round(distance * kmPerUnit))}
+      minimumValue={STEP}
+      maximumValue={Math.floor(MAX_RADIUS_KM / kmPerUnit / STEP) * STEP}
+      step={STEP}
     />
   );
 }

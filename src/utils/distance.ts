@@ -7,9 +7,9 @@ export interface Coordinates {
 }
 
 export const MAX_RADIUS_KM = 200;
+export const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, miles: 1.609344 };
 
 const EARTH_RADIUS_KM = 6371.0088;
-const KM_PER_MILE = 1.609344;
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -27,7 +27,7 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
 
 /** Rounds to whole units, since stored coordinates are only accurate to about a kilometre. */
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
-  const count = Math.round(unit === 'miles' ? distanceKm / KM_PER_MILE : distanceKm);
+  const count = Math.round(distanceKm / KM_PER_UNIT[unit]);
   const distance = t(`format.${unit}`, { count: Math.max(count, 1) });
   return count === 0 ? t('format.lessThan', { distance }) : distance;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones, type Tone } from '@/constants/theme';
+import { clamp } from '@/utils/numbers';
 
 interface ProgressBarProps {
   /** A fraction from 0 to 1. */
@@ -15,7 +16,7 @@ export function ProgressBar({
   accessibilityLabel,
   tone = 'accent',
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

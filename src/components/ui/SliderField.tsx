@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
+import { clamp } from '@/utils/numbers';
 
 import { Row } from './Row';
 import { Text } from './Text';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 interface SliderFieldProps {
   label: string;
   valueLabel: string;
+  /** An integer. */
   value: number;
   onChange: (value: number) => void;
   minimumValue: number;
@@ -17,30 +19,49 @@ interface SliderFieldProps {
   step: number;
 }
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Screen readers use the wrapper, because the native slider reports only a percentage. */
 export function SliderField({
   label,
   valueLabel,
   onChange,
   ...sliderProps
 }: SliderFieldProps): ReactElement {
+  const { value, step, minimumValue, maximumValue } = sliderProps;
+
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const stepCount = Math.round(value / step) + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    onChange(clamp(stepCount * step, minimumValue, maximumValue));
+  }
+
   return (
     <View>
-      <Row justify="space-between">
+      <Row aria-hidden justify="space-between">
         <Text variant="overline">{label}</Text>
         <Text variant="bodyStrong">{valueLabel}</Text>
       </Row>
-      <Slider
+      <View
+        accessible
+        accessibilityRole="adjustable"
         accessibilityLabel={label}
-        aria-valuenow={sliderProps.value}
+        aria-valuenow={value}
         aria-valuetext={valueLabel}
-        tapToSeek
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.borderStrong}
-        thumbTintColor={colors.text}
-        style={styles.slider}
-        {...sliderProps}
-      />
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={adjustValue}
+      >
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            onValueChange={onChange}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.borderStrong}
+            thumbTintColor={colors.text}
+            style={styles.slider}
+            {...sliderProps}
+          />
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
@@ -134,7 +135,7 @@ describe('Home area', () => {
     const account = await openHomeArea();
     await fillField('Town', 'harrogate');
     await pressButton(/^Harrogate, .*GB$/);
-    fireEvent(screen.getByLabelText('Travel radius'), 'valueChange', 80);
+    fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 80);
     fireEvent.press(screen.getByRole('tab', { name: 'Miles' }));
 
     await pressButton('Save');
