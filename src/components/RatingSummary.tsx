@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Row, Text } from '@/components/ui';
-import type { UserSummary } from '@/types/api';
+import { describeRating, type RatingTotals } from '@/utils/ratings';
 import { joinDetails } from '@/utils/text';
 
-interface RatingSummaryProps extends Pick<UserSummary, 'ratingAvg' | 'ratingCount'> {
+interface RatingSummaryProps extends RatingTotals {
   detail?: string | null;
 }
 
@@ -26,10 +26,7 @@ export function RatingSummary({
       gap="xs"
       accessible
       role="group"
-      accessibilityLabel={joinDetails([
-        t('ui.rating.label', { average, count: ratingCount }),
-        detail,
-      ])}
+      accessibilityLabel={joinDetails([describeRating({ ratingAvg, ratingCount }), detail])}
     >
       <Icon icon={Star} size={12} color="warning" isFilled />
       <Text variant="caption">{joinDetails([`${average} (${ratingCount})`, detail])}</Text>

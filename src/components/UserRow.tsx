@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Column, Pressable, Row, Text } from '@/components/ui';
 import type { UserSummary } from '@/types/api';
+import { describeRating } from '@/utils/ratings';
+import { joinDetails } from '@/utils/text';
 
 import { RatingSummary } from './RatingSummary';
 
@@ -42,7 +44,12 @@ export function UserRow({
   return (
     <Row gap="sm">
       {onPress && !user.deleted ? (
-        <Pressable accessibilityLabel={user.displayName} onPress={onPress} style={styles.identity}>
+        <Pressable
+          accessibilityLabel={user.displayName}
+          accessibilityValue={{ text: joinDetails([describeRating(user), detail]) }}
+          onPress={onPress}
+          style={styles.identity}
+        >
           {identity}
         </Pressable>
       ) : (

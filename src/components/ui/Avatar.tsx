@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { avatarGradients, radii, sizes } from '@/constants/theme';
 import { getInitials } from '@/utils/text';
@@ -27,13 +27,13 @@ function getGradient(userId: string): readonly [string, string] {
 /** The initials stay under the photo, so they show while it loads and if it fails. */
 export function Avatar({ user, size = sizes.touchTarget }: AvatarProps): ReactElement {
   return (
-    <LinearGradient
-      aria-hidden
-      colors={getGradient(user.id)}
-      start={[0, 0]}
-      end={[1, 1]}
-      style={[styles.avatar, { width: size, height: size }]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+      <LinearGradient
+        colors={getGradient(user.id)}
+        start={[0, 0]}
+        end={[1, 1]}
+        style={StyleSheet.absoluteFill}
+      />
       <Text
         variant="bodyStrong"
         allowFontScaling={false}
@@ -44,7 +44,7 @@ export function Avatar({ user, size = sizes.touchTarget }: AvatarProps): ReactEl
       {user.photoUrl ? (
         <RemoteImage path={user.photoUrl} alt="" style={StyleSheet.absoluteFill} />
       ) : null}
-    </LinearGradient>
+    </View>
   );
 }
 

@@ -1,13 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { spacing, type Tone } from '@/constants/theme';
-import { addMonths, formatMonth } from '@/utils/dates';
+import { spacing } from '@/constants/theme';
+import { addMonths, formatDate, formatMonth } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
-import { CalendarMarker } from './CalendarMarker';
+import { CalendarLegend, type LegendEntry } from './CalendarLegend';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
@@ -17,17 +18,45 @@ import { Text } from './Text';
 
 interface MonthCalendarProps extends MonthGridProps {
   onMonthChange: (month: string) => void;
-  legend?: readonly { tone: Tone; label: string }[];
+  legend: readonly LegendEntry[];
 }
 
 export function MonthCalendar({
   onMonthChange,
+  onDayPress,
   legend,
   ...gridProps
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { month, minimumDate } = gridProps;
+  const { month, minimumDate, markers, selectedDates } = gridProps;
   const isFirstMonth = minimumDate?.startsWith(month) ?? false;
+  const [pressedDate, setPressedDate] = useState<string>();
+  const announcement = pressedDate && describeDay(pressedDate);
+
+  // The grid's library gives a day no accessible name but its number, and no selected state.
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  function describeDay(date: string): string {
+    return joinDetails([
+      formatDate(date),
+      ...legend.map(({ tone, label }) => markers[date]?.includes(tone) && label),
+      t(selectedDates.includes(date) ? 'ui.selected' : 'ui.unselected'),
+    ]);
+  }
+
+  function handleDayPress(date: string): void {
+    setPressedDate(date);
+    onDayPress(date);
+  }
+
+  function shiftMonth(monthCount: number): void {
+    const nextMonth = addMonths(month, monthCount);
+    setPressedDate(undefined);
+    onMonthChange(nextMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
+  }
 
   return (
     <Card gap="none" style={styles.card}>
@@ -35,33 +64,24 @@ export function MonthCalendar({
         <Pressable
           accessibilityLabel={t('ui.previousMonth')}
           disabled={isFirstMonth}
-          onPress={() => onMonthChange(addMonths(month, -1))}
+          onPress={() => shiftMonth(-1)}
           style={styles.arrow}
         >
           <Icon icon={ChevronLeft} color={isFirstMonth ? 'borderStrong' : 'text'} />
         </Pressable>
-        <Text variant="heading" role="heading" aria-live="polite" align="center" flex>
+        <Text variant="heading" role="heading" align="center" flex>
           {formatMonth(month)}
         </Text>
         <Pressable
           accessibilityLabel={t('ui.nextMonth')}
-          onPress={() => onMonthChange(addMonths(month, 1))}
+          onPress={() => shiftMonth(1)}
           style={styles.arrow}
         >
           <Icon icon={ChevronRight} color="text" />
         </Pressable>
       </Row>
-      <MonthGrid key={month} {...gridProps} />
-      {legend && (
-        <Row wrap justify="center" gap="lg" style={styles.legend}>
-          {legend.map(({ tone, label }) => (
-            <Row key={label} gap="xs">
-              <CalendarMarker tone={tone} />
-              <Text variant="caption">{label}</Text>
-            </Row>
-          ))}
-        </Row>
-      )}
+      <MonthGrid key={month} {...gridProps} onDayPress={handleDayPress} />
+      <CalendarLegend entries={legend} month={month} markers={markers} />
     </Card>
   );
 }
@@ -69,5 +89,4 @@ export function MonthCalendar({
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   arrow: { alignItems: 'center', justifyContent: 'center' },
-  legend: { padding: spacing.sm, rowGap: spacing.xs },
 });

@@ -15,7 +15,7 @@ export interface MonthGridProps {
   month: string;
   selectedDates: readonly string[];
   onDayPress: (date: string) => void;
-  markers?: Partial<Record<string, readonly Tone[]>>;
+  markers: Partial<Record<string, readonly Tone[]>>;
   minimumDate?: string;
 }
 
@@ -60,7 +60,7 @@ export function MonthGrid({
           today={today}
           label={day.text}
           isSelected={selectedDates.includes(date)}
-          markers={markers?.[date]}
+          markers={markers[date]}
         />
       );
     },

@@ -17,6 +17,8 @@ export const ui = {
   clearField: 'Clear {{label}}',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  selected: 'Selected',
+  unselected: 'Not selected',
   stepProgress: 'Step {{completedCount}} of {{stepCount}}',
   unreadLabel: '{{label}}, {{count}} unread',
   offlineTitle: "You're offline.",
@@ -32,6 +34,7 @@ export const ui = {
   keepEditing: 'Keep editing',
   rating: {
     unrated: 'New',
+    label_zero: 'No ratings yet',
     label_one: 'Rated {{average}} out of 5 from {{count}} rating',
     label_other: 'Rated {{average}} out of 5 from {{count}} ratings',
   },
