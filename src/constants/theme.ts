@@ -68,10 +68,11 @@ export const fonts = {
   mono: 'SpaceMono_400Regular',
 } as const;
 
+// Phones clip glyphs at the line box. The serif's descenders need 1.18 em, and É needs 1.23 em.
 export const typography = {
   hero: { fontFamily: fonts.serif, fontSize: 60, lineHeight: 68 },
-  display: { fontFamily: fonts.serif, fontSize: 44, lineHeight: 48 },
-  title: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 36, letterSpacing: -0.3 },
+  display: { fontFamily: fonts.serif, fontSize: 44, lineHeight: 52 },
+  title: { fontFamily: fonts.serif, fontSize: 30, lineHeight: 37, letterSpacing: -0.3 },
   wordmark: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: fonts.serif, fontSize: 21, lineHeight: 26 },
   section: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   link: { paddingHorizontal: spacing.none },
   danger: { backgroundColor: tones.danger.fill },
   disabled: { backgroundColor: colors.input, borderColor: colors.input },
-  flex: { flex: 1 },
+  flex: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 
@@ -16,15 +16,22 @@ interface Fact {
   icon?: LucideIcon;
 }
 
+/** Above this font scale, three columns would break dates and times in the middle. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+
 export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const factStyle = isStacked ? styles.stackedFact : styles.fact;
+  const dividerStyle = isStacked ? styles.topDivider : styles.leftDivider;
+
   return (
-    <Row gap="none" align="stretch" style={styles.row}>
+    <Row gap="none" align="stretch" wrap={isStacked} style={styles.row}>
       {facts.map((fact, index) => (
         <Column
           key={fact.label}
           accessible
           gap="none"
-          style={[styles.fact, index > 0 && styles.dividedFact]}
+          style={[factStyle, index > 0 && dividerStyle]}
         >
           <Text variant="overline" numberOfLines={1} adjustsFontSizeToFit>
             {fact.label}
@@ -43,5 +50,7 @@ export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
   fact: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
-  dividedFact: { paddingLeft: spacing.md, borderLeftWidth: 1, borderColor: colors.border },
+  stackedFact: { width: '100%', paddingVertical: spacing.md },
+  topDivider: { borderTopWidth: 1, borderColor: colors.border },
+  leftDivider: { paddingLeft: spacing.md, borderLeftWidth: 1, borderColor: colors.border },
 });

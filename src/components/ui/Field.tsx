@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Column } from './Column';
 import { FieldError } from './FieldError';
@@ -8,8 +9,11 @@ export interface FieldProps {
   label?: string;
   hint?: string;
   error?: string;
+  /** Shares a row equally. In a wrapping row, large text gives the field a line of its own. */
   flex?: boolean;
 }
+
+const FLEX_BASIS = 128;
 
 /** Lays out a control with its label above, and its error or hint below. */
 export function Field({
@@ -19,8 +23,11 @@ export function Field({
   flex,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexStyle = { flexGrow: 1, flexShrink: 1, flexBasis: FLEX_BASIS * fontScale };
+
   return (
-    <Column gap="sm" flex={flex}>
+    <Column gap="sm" style={flex && flexStyle}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       <FieldError message={error} />

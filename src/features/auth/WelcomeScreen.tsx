@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Column, Text } from '@/components/ui';
@@ -10,9 +10,13 @@ import { spacing } from '@/constants/theme';
 
 import { Spotlight } from './components/Spotlight';
 
+const MIN_REGULAR_HEIGHT = 660;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const buttonSize = isCompact ? 'small' : 'large';
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -25,18 +29,23 @@ export function WelcomeScreen(): ReactElement {
           <Text variant="overline" color="accent">
             {t('auth.welcome.overline')}
           </Text>
-          <Text variant="display" role="heading">
+          <Text variant={isCompact ? 'title' : 'display'} role="heading">
             {t('auth.welcome.title')}
           </Text>
-          <Text variant="lead" color="secondary">
+          <Text variant={isCompact ? 'body' : 'lead'} color="secondary">
             {t('auth.welcome.subtitle')}
           </Text>
         </Column>
         <Column>
-          <Button label={t('auth.createAccount')} onPress={() => router.push('/sign-up')} />
+          <Button
+            label={t('auth.createAccount')}
+            size={buttonSize}
+            onPress={() => router.push('/sign-up')}
+          />
           <Button
             label={t('auth.signIn')}
             variant="secondary"
+            size={buttonSize}
             onPress={() => router.push('/sign-in')}
           />
           <Text variant="caption" align="center">
@@ -50,6 +59,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 200, paddingHorizontal: spacing.xl },
-  introduction: { padding: spacing.xl },
+  illustration: { flexGrow: 1, minHeight: 220, paddingHorizontal: spacing.xl },
+  introduction: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });
