@@ -2,10 +2,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, RowGroup, Skeleton } from '@/components/ui';
+import { ErrorNotice, ListRow, Notice, RowGroup, Skeleton } from '@/components/ui';
 import { radii, sizes } from '@/constants/theme';
 import { useTownSearch } from '@/hooks/useTownSearch';
-import { getErrorMessage } from '@/lib/errors';
 import type { Town } from '@/types/api';
 import { formatTownArea } from '@/utils/towns';
 
@@ -18,12 +17,7 @@ export function TownResults({ searchText, onSelect }: TownResultsProps): ReactEl
   const { t } = useTranslation();
   const { data: towns, error, refetch } = useTownSearch(searchText);
 
-  if (error)
-    return (
-      <Notice tone="danger" action={{ label: t('ui.retry'), onPress: refetch }}>
-        {getErrorMessage(error)}
-      </Notice>
-    );
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!towns) return <Skeleton height={sizes.button} radius={radii.card} />;
   if (towns.length === 0)
     return <Notice tone="neutral">{t('ui.town.noMatches', { query: searchText })}</Notice>;

@@ -8,7 +8,7 @@ import { getErrorMessage } from '@/lib/errors';
 
 import { EmptyState } from './EmptyState';
 
-interface ErrorStateProps {
+export interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
 }

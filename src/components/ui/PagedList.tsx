@@ -1,4 +1,5 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -9,23 +10,16 @@ import {
 } from 'react-native';
 
 import { colors, spacing, type SpacingName } from '@/constants/theme';
-import { getErrorMessage } from '@/lib/errors';
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 
 import { CardSkeleton } from './CardSkeleton';
 import { Column } from './Column';
 import { BottomInsetContext } from './contexts';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 import { Overline } from './Overline';
 import { QueryBoundary } from './QueryBoundary';
-import type { QueryState } from './queryState';
+import type { PagedQueryState } from './queryState';
 import { useRefreshControl } from './useRefreshControl';
-
-interface PagedQueryState extends QueryState<unknown> {
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => unknown;
-}
 
 interface PagedListProps<Item> {
   query: PagedQueryState;
@@ -57,12 +51,15 @@ export function PagedList<Item>({
   isFullBleed,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const bottomInset = useContext(BottomInsetContext);
+  const bottomInset = use(BottomInsetContext);
   const refreshControl = useRefreshControl(query.refetch);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
-  }
+  const lastItem = items.at(-1);
+  const handleEndReached = useEndReachedHandler(
+    query,
+    lastItem ? keyExtractor(lastItem) : undefined,
+  );
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     const previousItem = items[index - 1];
@@ -83,11 +80,12 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       renderItem={renderRow}
       keyExtractor={keyExtractor}
       refreshControl={refreshControl}
-      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
@@ -103,9 +101,10 @@ export function PagedList<Item>({
             <ActivityIndicator accessibilityLabel={t('ui.loading')} color={colors.accent} />
           )}
           {query.isFetchNextPageError && !query.isFetching && (
-            <Notice tone="danger" action={{ label: t('ui.retry'), onPress: loadNextPage }}>
-              {getErrorMessage(query.error)}
-            </Notice>
+            <ErrorNotice
+              error={query.error}
+              onRetry={() => query.fetchNextPage?.({ cancelRefetch: false })}
+            />
           )}
           {footer}
         </Column>

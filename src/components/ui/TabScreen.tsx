@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +34,8 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = insets.bottom + sizes.tabBar + spacing.xxl;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <View style={[sharedStyles.screen, { paddingTop: insets.top }]}>
@@ -52,6 +55,7 @@ export function TabScreen({
       </Column>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           refreshControl={refreshControl}
           contentContainerStyle={[sharedStyles.screenContent, { paddingBottom: bottomInset }]}
         >

@@ -8,6 +8,14 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
+/** The paging fields are absent for a query that has one page. */
+export interface PagedQueryState extends QueryState<unknown> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
+}
+
 export function isResourceGone(query: QueryState<unknown>): boolean {
   return hasErrorCode(query.error, 'not_found');
 }
