@@ -16,6 +16,11 @@ export function toLocalDate(instant: Instant): string {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 
+/** Returns the month of `instant` in the device's zone. */
+export function toLocalMonth(instant: Instant): string {
+  return dayjs(instant).format('YYYY-MM');
+}
+
 /** Returns the time of `instant` in the device's zone, as `HH:MM`. */
 export function toLocalTime(instant: Instant): string {
   return dayjs(instant).format('HH:mm');

@@ -1,3 +1,5 @@
+import { normalizeUrl } from '@/utils/urls';
+
 export interface TextSegment {
   text: string;
   url?: string;
@@ -12,14 +14,7 @@ export function splitLinks(text: string): TextSegment[] {
     .split(LINK_PATTERN)
     .map((part, index) => {
       const isLink = index % 2 === 1;
-      return isLink ? { text: part, url: toUrl(part) } : { text: part };
+      return isLink ? { text: part, url: normalizeUrl(part) } : { text: part };
     })
     .filter((segment) => segment.text !== '');
-}
-
-/** Android opens only a lower-case scheme, and keyboards capitalize the start of a message. */
-function toUrl(link: string): string {
-  return /^www/i.test(link)
-    ? `https://${link}`
-    : link.replace(/^https?/i, (scheme) => scheme.toLowerCase());
 }

@@ -4,8 +4,7 @@ import { t } from '@/lib/i18n';
 import type { ActKind, Role, Skill } from '@/types/api';
 import { longTextSchema, nameSchema } from '@/utils/schemas';
 import type { TownChoice } from '@/utils/towns';
-
-import { isWebUrl, normalizeUrl } from './recordingUrls';
+import { isWebUrl, normalizeUrl } from '@/utils/urls';
 
 export const MAX_RECORDING_COUNT = 5;
 const MAX_URL_LENGTH = 500;

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import Globe from 'lucide-react-native/icons/globe';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailScreen, ListRow, RowGroup, SectionHeading, Text } from '@/components/ui';
 import { Wordmark } from '@/components/Wordmark';
+import { openExternalUrl } from '@/utils/openExternalUrl';
 
 const GEONAMES_URL = 'https://www.geonames.org';
 const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
@@ -29,12 +29,12 @@ export function AboutScreen(): ReactElement {
         <ListRow
           icon={Globe}
           label={t('settings.about.geoNames')}
-          onPress={() => openURL(GEONAMES_URL)}
+          onPress={() => openExternalUrl(GEONAMES_URL)}
         />
         <ListRow
           icon={Scale}
           label={t('settings.about.licence')}
-          onPress={() => openURL(LICENSE_URL)}
+          onPress={() => openExternalUrl(LICENSE_URL)}
         />
       </RowGroup>
     </DetailScreen>

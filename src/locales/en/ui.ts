@@ -9,6 +9,7 @@ export const ui = {
   tooLong: 'Use {{count}} characters or fewer.',
   goBack: 'Go back',
   loading: 'Loading',
+  linkFailed: "That link couldn't be opened on this phone.",
   openSettings: 'Settings',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

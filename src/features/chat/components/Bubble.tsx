@@ -1,9 +1,9 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { colors, radii, spacing, tones } from '@/constants/theme';
+import { openExternalUrl } from '@/utils/openExternalUrl';
 
 import { splitLinks } from '../links';
 
@@ -34,7 +34,7 @@ export function Bubble({ variant, text, photo, footer }: BubbleProps): ReactElem
                   role="link"
                   color={textColor}
                   style={styles.link}
-                  onPress={() => openURL(url)}
+                  onPress={() => openExternalUrl(url)}
                 >
                   {segmentText}
                 </Text>

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { EmptyState, Notice, QueryBoundary } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { useNow } from '@/hooks/useNow';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useOutboxStore } from '@/stores/outboxStore';
@@ -13,7 +14,6 @@ import type { Message, Thread } from '@/types/api';
 import { formatRelativeDay, toLocalDate } from '@/utils/dates';
 import { getFirstName } from '@/utils/text';
 
-import { useEndReachedHandler } from '../hooks/useEndReachedHandler';
 import { useMarkThreadRead } from '../hooks/useMarkThreadRead';
 import { buildTimeline, type TimelineItem } from '../timeline';
 import { MessagesSkeleton } from './MessagesSkeleton';
@@ -39,7 +39,7 @@ export function MessageList({ thread, query, ref }: MessageListProps): ReactElem
     () => buildTimeline(query.data ?? [], outboxMessages, today),
     [query.data, outboxMessages, today],
   );
-  const handleEndReached = useEndReachedHandler(query);
+  const handleEndReached = useEndReachedHandler(query, query.data?.at(-1)?.id);
   useMarkThreadRead(
     thread.id,
     query.data?.find(({ senderId }) => senderId === thread.peer.id)?.sequence,

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
@@ -17,9 +16,10 @@ import {
 } from '@/components/ui';
 import type { Profile } from '@/types/api';
 import { filterSkills, getActKindLabel, getSkillLabel } from '@/utils/acts';
-import { formatMonth, toLocalDate } from '@/utils/dates';
+import { formatMonth, toLocalMonth } from '@/utils/dates';
+import { openExternalUrl } from '@/utils/openExternalUrl';
+import { splitUrl } from '@/utils/urls';
 
-import { splitUrl } from '../recordingUrls';
 import { ProfileFacts } from './ProfileFacts';
 
 export function PublicProfileContent({ profile }: { profile: Profile }): ReactElement {
@@ -81,14 +81,14 @@ export function PublicProfileContent({ profile }: { profile: Profile }): ReactEl
               icon={CirclePlay}
               label={host}
               description={path}
-              onPress={() => openURL(url)}
+              onPress={() => openExternalUrl(url)}
             />
           );
         })}
       </RowGroup>
       <Text variant="caption" color="muted" align="center">
         {t('profile.public.memberSince', {
-          month: formatMonth(toLocalDate(profile.createdAt).slice(0, 7)),
+          month: formatMonth(toLocalMonth(profile.createdAt)),
         })}
       </Text>
     </>

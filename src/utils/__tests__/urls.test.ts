@@ -1,4 +1,4 @@
-import { isWebUrl, normalizeUrl } from '../recordingUrls';
+import { isWebUrl, normalizeUrl } from '../urls';
 
 test.each([
   [' soundcloud.com/jude ', 'https://soundcloud.com/jude'],

@@ -1,6 +1,6 @@
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 
-/** Adds `https://` to an address that was typed without a scheme. */
+/** Adds a missing `https://`, and lower-cases the scheme, without which Android opens no link. */
 export function normalizeUrl(text: string): string {
   const url = text.trim().replace(WEB_SCHEME_PATTERN, (scheme) => scheme.toLowerCase());
   return url === '' || WEB_SCHEME_PATTERN.test(url) ? url : `https://${url}`;
