@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, parseLocalDate, toLocalDate } from '@/utils/dates';
+import { clamp } from '@/utils/numbers';
 
 import { PickerField, type PickerFieldBaseProps } from './PickerField';
 
@@ -28,6 +29,15 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
+  const minimum = parseLocalDate(minimumDate);
+  const maximum = maximumDate ? parseLocalDate(maximumDate) : undefined;
+  // iOS shows the nearest allowed date without reporting it, so Done would confirm an unseen one.
+  const pickerTimeMs = clamp(
+    parseLocalDate(value || initialDate).getTime(),
+    minimum.getTime(),
+    maximum?.getTime() ?? Infinity,
+  );
+
   return (
     <PickerField
       icon={Calendar}
@@ -35,9 +45,9 @@ export function DateField({
       valueLabel={value ? formatValue(value) : ''}
       picker={{
         mode: 'date',
-        value: parseLocalDate(value || initialDate),
-        minimumDate: parseLocalDate(minimumDate),
-        maximumDate: maximumDate ? parseLocalDate(maximumDate) : undefined,
+        value: new Date(pickerTimeMs),
+        minimumDate: minimum,
+        maximumDate: maximum,
       }}
       onPick={(date) => onChange(toLocalDate(date))}
       {...fieldProps}
