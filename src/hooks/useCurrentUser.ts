@@ -15,5 +15,7 @@ export function useCurrentUser(): User {
 
 /** Stores the `User` that a write returned. */
 export function setCurrentUser(user: User): void {
+  // A request that started before the write would overwrite its result.
+  void queryClient.cancelQueries({ queryKey: queryKeys.currentUser });
   queryClient.setQueryData(queryKeys.currentUser, user);
 }

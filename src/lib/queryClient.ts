@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 
 import { queryKeys } from '@/constants/queryKeys';
 
@@ -37,9 +37,26 @@ const JOB_DEPENDENT_KEYS = [
   queryKeys.deletionPreview,
 ];
 
-/** Refetches everything that a transition of a job, application, offer or booking can change. */
+export function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function hasSeveralPages({ state }: Query): boolean {
+  return isPagedData(state.data) && state.data.pages.length > 1;
+}
+
+/**
+ * Refetches everything that a transition of a job, application, offer or booking can change.
+ * A list refetches its pages one after another, so the result does not wait for a list with several.
+ */
 export async function invalidateJobQueries(): Promise<void> {
   await Promise.all(
-    JOB_DEPENDENT_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    JOB_DEPENDENT_KEYS.map((queryKey) => {
+      void queryClient.invalidateQueries({ queryKey, predicate: hasSeveralPages });
+      return queryClient.invalidateQueries({
+        queryKey,
+        predicate: (query) => !hasSeveralPages(query),
+      });
+    }),
   );
 }

@@ -8,10 +8,12 @@ import type {
 import Constants from 'expo-constants';
 
 import { hasErrorCode } from './errors';
-import { CACHE_MAX_AGE_MS } from './queryClient';
+import { CACHE_MAX_AGE_MS, isPagedData } from './queryClient';
 
 /** Android cannot read an AsyncStorage value above 2 MB, and a character may take several bytes. */
 const MAX_CACHE_LENGTH = 1_000_000;
+/** A restored list refetches each of its pages in turn. */
+const MAX_STORED_PAGE_COUNT = 2;
 
 // The default drops a query whose last refetch failed, which is every open query while offline.
 function shouldDehydrateQuery(query: Query): boolean {
@@ -20,6 +22,14 @@ function shouldDehydrateQuery(query: Query): boolean {
     !hasErrorCode(query.state.error, 'not_found') &&
     !query.meta?.isTransient
   );
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
 }
 
 /** Serializes the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
@@ -44,5 +54,5 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   }),
   maxAge: CACHE_MAX_AGE_MS,
   buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery },
+  dehydrateOptions: { shouldDehydrateQuery, serializeData: truncatePages },
 };

@@ -52,3 +52,15 @@ test('drops the oldest queries of a cache that Android could not read', async ()
 
   expect(await listPersistedKeys()).toEqual([['newer']]);
 });
+
+test('stores only the first two pages of a list', async () => {
+  queryClient.setQueryData(queryKeys.notifications, {
+    pages: [1, 2, 3],
+    pageParams: [null, 'a', 'b'],
+  });
+
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+
+  const { clientState } = await persistOptions.persister.restoreClient();
+  expect(clientState.queries[0].state.data).toEqual({ pages: [1, 2], pageParams: [null, 'a'] });
+});
