@@ -47,6 +47,7 @@ export async function startDevServer({ isSeeded = false } = {}) {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
       HTTP_ADDR: address,
+      PUBLIC_URL: apiUrl,
       SEED_DATABASE: String(isSeeded),
     },
   });
