@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { DetailScreen, Notice, QueryBoundary } from '@/components/ui';
 import { clearResumeAction, useUpgradeStore } from '@/stores/upgradeStore';
@@ -10,8 +11,12 @@ import { PlanHeadline } from './components/PlanHeadline';
 import { PriceCard } from './components/PriceCard';
 import { useBillingService, usePlan } from './hooks/usePlan';
 
+/** On a shorter screen the price comes first, so that it is visible with the purchase button. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
 export function PlanScreen({ limitName }: { limitName?: string }): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const query = usePlan();
   const billingService = useBillingService();
   const isResumable = useUpgradeStore((state) => state.resumeAction !== null);
@@ -50,12 +55,13 @@ export function PlanScreen({ limitName }: { limitName?: string }): ReactElement 
         {(status) => (
           <>
             <PlanHeadline plan={status.plan} freePlanMessage={getFreePlanMessage()} />
-            <PlanComparison limits={status.limits} />
+            {!isShortScreen && <PlanComparison limits={status.limits} />}
             {billingService || status.plan === 'pro' ? (
               <PriceCard status={status} />
             ) : (
               <Notice variant="filled">{t('plan.unavailable')}</Notice>
             )}
+            {isShortScreen && <PlanComparison limits={status.limits} />}
           </>
         )}
       </QueryBoundary>

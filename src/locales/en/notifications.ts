@@ -10,12 +10,11 @@ export const notifications = {
   },
   channelName: 'Jobs, offers and messages',
   push: {
-    promptTitle: 'Hear the moment it matters',
     promptMessage: {
-      performer: 'An offer can run out in 15 minutes. Let us tell you as soon as one arrives.',
-      booker: 'Let us tell you as soon as someone applies, accepts or drops out.',
+      performer: 'Get notified the moment an offer arrives.',
+      booker: 'Get notified when someone applies or replies.',
     },
-    enable: 'Turn on notifications',
+    enable: 'Turn on',
     denied: "Notifications are off on this phone, so you'll only see updates in the app.",
   },
 };

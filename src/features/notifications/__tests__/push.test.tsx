@@ -33,7 +33,7 @@ async function renderFeedBeforePrompt(pushPromptAnswer) {
 test('the system is not asked before the user has read why', async () => {
   const { device } = await renderFeedBeforePrompt('granted');
 
-  await screen.findByText(/An offer can run out/);
+  await screen.findByText(/the moment an offer arrives/);
 
   expect(device).toMatchObject({ pushPermission: 'undetermined', pushToken: null });
 });
@@ -41,7 +41,7 @@ test('the system is not asked before the user has read why', async () => {
 test('granting the permission registers the device with the server', async () => {
   await renderFeedBeforePrompt('granted');
 
-  await pressButton('Turn on notifications');
+  await pressButton('Turn on');
 
   await waitFor(() =>
     expect(queryClient.getQueryState(queryKeys.device.pushRegistration)?.status).toBe('success'),
@@ -50,7 +50,7 @@ test('granting the permission registers the device with the server', async () =>
 
 test('refusing the permission shows a banner that links to Settings', async () => {
   const { device } = await renderFeedBeforePrompt('denied');
-  await pressButton('Turn on notifications');
+  await pressButton('Turn on');
 
   await pressButton('Settings');
 

@@ -2,7 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { useActiveRole } from '@/hooks/useActiveRole';
 
 import { usePushPermission } from '../hooks/usePushPermission';
@@ -15,20 +15,13 @@ export function PushPermissionPrompt(): ReactElement | null {
 
   if (permission !== 'undetermined') return null;
   return (
-    <Card>
-      <Row align="flex-start">
-        <IconTile icon={BellRing} />
-        <Column gap="xxs" flex>
-          <Text variant="bodyStrong">{t('notifications.push.promptTitle')}</Text>
-          <Text variant="caption">{t(`notifications.push.promptMessage.${role}`)}</Text>
-        </Column>
-      </Row>
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('notifications.push.enable')}
-        onPress={requestPermission}
-      />
-    </Card>
+    <Notice
+      variant="filled"
+      tone="neutral"
+      icon={BellRing}
+      action={{ label: t('notifications.push.enable'), onPress: requestPermission }}
+    >
+      {t(`notifications.push.promptMessage.${role}`)}
+    </Notice>
   );
 }

@@ -27,7 +27,7 @@ export function TotalsCard({ direction, year, totals }: TotalsCardProps): ReactE
           </Text>
         </Column>
         {heldMinor > 0 && (
-          <Column accessible gap="xxs" align="flex-end">
+          <Column accessible gap="xxs" align="flex-end" style={{ marginLeft: 'auto' }}>
             <Text variant="overline">{t(`payments.held.${direction}`)}</Text>
             <Text variant="heading" color="success">
               {formatMoney(heldMinor, currency)}
