@@ -12,6 +12,8 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/convert"
+	"understudy/server/internal/db"
+	"understudy/server/internal/jobmodel"
 	"understudy/server/internal/postgres"
 )
 
@@ -61,14 +63,17 @@ func (s *Service) runPushTask(ctx context.Context, task pushTask) error {
 	})
 }
 
-// loadPushes omits notifications that are read, whose category is switched off, or whose
+// loadPushes omits notifications that are read or stale, whose category is switched off, or whose
 // recipient no longer has a device.
 func (s *Service) loadPushes(ctx context.Context, notificationIDs []uuid.UUID) ([]Push, error) {
 	views, err := s.loadViews(ctx, notificationIDs)
 	if err != nil {
 		return nil, err
 	}
-	tokens, err := s.database.ListPushTokens(ctx, convert.Slice(views, func(v *view) uuid.UUID { return v.Notification.UserID }))
+	tokens, err := s.database.ListPushTokens(
+		ctx,
+		convert.Slice(views, func(v *view) uuid.UUID { return v.Notification.UserID }),
+	)
 	if err != nil {
 		return nil, fmt.Errorf("list push tokens: %w", err)
 	}
@@ -82,11 +87,23 @@ func (s *Service) loadPushes(ctx context.Context, notificationIDs []uuid.UUID) (
 	for _, v := range views {
 		devices := devicesByUserID[v.Notification.UserID]
 		isDisabled := slices.Contains(v.DisabledPushCategories, string(v.template.category))
-		if !v.Notification.Read && !isDisabled && len(devices) > 0 {
+		if !v.Notification.Read && !isStale(v) && !isDisabled && len(devices) > 0 {
 			pushes = append(pushes, newPush(v.toAPI(), devices))
 		}
 	}
 	return pushes, nil
+}
+
+// isStale reports whether the job has left the state that an alert or a reminder describes.
+func isStale(v *view) bool {
+	switch {
+	case v.template.category == api.PushCategoryJobAlerts:
+		return !jobmodel.AcceptsApplications(v.Job, v.now)
+	case api.NotificationType(v.Notification.Type) == api.NotificationTypeBookingReminder:
+		return v.Job.Status != db.JobStatusBooked
+	default:
+		return false
+	}
 }
 
 func newPush(notification api.Notification, devices []Device) Push {

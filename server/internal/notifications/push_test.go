@@ -3,11 +3,13 @@ package notifications_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"understudy/server/dev/servertest"
 	"understudy/server/internal/api"
+	"understudy/server/internal/convert"
 	"understudy/server/internal/notifications"
 )
 
@@ -30,10 +32,15 @@ func TestPushCarriesNotificationTextAndTarget(t *testing.T) {
 
 	notification := f.performer.ListNotifications()[0]
 	require.Equal(t, []notifications.Push{{
-		UserID:  f.performer.ID,
-		Title:   notification.Text,
-		Body:    notification.Detail,
-		Data:    api.PushData{NotificationID: notification.ID, UserID: f.performer.ID, RefType: api.NotificationRefTypeJob, RefID: f.job.ID},
+		UserID: f.performer.ID,
+		Title:  notification.Text,
+		Body:   notification.Detail,
+		Data: api.PushData{
+			NotificationID: notification.ID,
+			UserID:         f.performer.ID,
+			RefType:        api.NotificationRefTypeJob,
+			RefID:          f.job.ID,
+		},
 		Devices: []notifications.Device{newDevice(token)},
 	}}, pushes)
 }
@@ -84,6 +91,32 @@ func TestLogOutStopsQueuedPush(t *testing.T) {
 	f.createAlert(f.performer)
 
 	f.performer.LogOut()
+	f.DrainTasks()
+
+	require.Empty(t, f.Push.ListPushes(f.performer.ID))
+}
+
+func TestCancellationStopsQueuedReminderPush(t *testing.T) {
+	f := newFixture(t)
+	f.booker.BookPerformer(f.job.ID, f.performer)
+	f.performer.SetPushToken()
+	f.AdvanceClockTo(f.job.StartsAt.Add(-24 * time.Hour))
+
+	f.booker.CancelJob(f.job.ID)
+	f.DrainTasks()
+
+	titles := convert.Slice(f.Push.ListPushes(f.performer.ID), func(push notifications.Push) string {
+		return push.Title
+	})
+	require.Equal(t, []string{"Add payout details to get your £200", "Rosa Hale cancelled your booking"}, titles)
+}
+
+func TestCancellationStopsQueuedAlertPush(t *testing.T) {
+	f := newFixture(t)
+	f.performer.SetPushToken()
+	f.createAlert(f.performer)
+
+	f.booker.CancelJob(f.job.ID)
 	f.DrainTasks()
 
 	require.Empty(t, f.Push.ListPushes(f.performer.ID))

@@ -11,8 +11,6 @@ import (
 func formatSettlement(v *view) string {
 	isRefund := v.parameters.Settlement == db.SettlementTypeRefund
 	switch {
-	case v.parameters.Settlement == "":
-		return ""
 	case isRefund && v.isReaderBooker():
 		return v.formatAmount() + " comes back to you"
 	case isRefund:
@@ -77,17 +75,11 @@ func renderPaymentFailed(v *view) (string, string) {
 }
 
 func renderPaymentReleased(v *view) (string, string) {
-	if v.isReaderBooker() {
-		return v.formatAmount() + " paid to your cover", v.formatJob()
-	}
 	return v.formatAmount() + " paid out", v.formatJob()
 }
 
 func renderPaymentRefunded(v *view) (string, string) {
-	if v.isReaderBooker() {
-		return v.formatAmount() + " refunded", v.formatJob()
-	}
-	return v.formatAmount() + " refunded to the booker", v.formatJob()
+	return v.formatAmount() + " refunded", v.formatJob()
 }
 
 func renderPayoutAccountRequired(v *view) (string, string) {

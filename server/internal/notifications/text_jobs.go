@@ -34,11 +34,7 @@ func renderOfferReceived(v *view) (string, string) {
 }
 
 func renderOfferAccepted(v *view) (string, string) {
-	detail := joinDetails(v.formatJobWithDate(), v.formatAmount())
-	if v.isReaderBooker() {
-		return v.actorName + " accepted your offer", detail
-	}
-	return "You’re booked", detail
+	return v.actorName + " accepted your offer", joinDetails(v.formatJobWithDate(), v.formatAmount())
 }
 
 func renderOfferExpired(v *view) (string, string) {
