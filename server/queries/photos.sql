@@ -9,6 +9,10 @@ RETURNING *;
 -- name: MarkPhotoStored :one
 UPDATE photos SET stored = true, width = @width, height = @height WHERE id = @id RETURNING *;
 
+-- name: LockOwnedPhoto :one
+-- Keeps the sweep from deleting the photo before the row that references it has committed.
+SELECT id FROM photos WHERE id = @id AND owner_id = @owner_id AND stored FOR KEY SHARE;
+
 -- name: IsPhotoVisible :one
 SELECT EXISTS (
     SELECT FROM photos
@@ -27,9 +31,17 @@ SELECT EXISTS (
 UPDATE photos SET orphan_check_at = @orphan_check_at::timestamptz WHERE id = @id;
 
 -- name: ClaimDuePhotos :many
+-- A reported profile photo stays due until its reports are resolved.
 UPDATE photos SET orphan_check_at = NULL
 WHERE id IN (
-    SELECT due.id FROM photos AS due WHERE due.orphan_check_at <= @now::timestamptz LIMIT @row_limit FOR UPDATE SKIP LOCKED
+    SELECT due.id FROM photos AS due
+    WHERE due.orphan_check_at <= @now::timestamptz AND NOT EXISTS (
+        SELECT FROM reports
+        WHERE reports.reported_id = due.owner_id AND reports.resolved_at IS NULL
+            AND reports.snapshot -> 'profile' ->> 'photoId' = due.id::text
+    )
+    LIMIT @row_limit
+    FOR UPDATE SKIP LOCKED
 )
 RETURNING id;
 

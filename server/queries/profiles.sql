@@ -32,9 +32,6 @@ WHERE id = @id;
 -- name: SetProfilePhoto :exec
 UPDATE users SET photo_id = @photo_id WHERE id = @id;
 
--- name: IsPhotoOwner :one
-SELECT EXISTS (SELECT FROM photos WHERE id = @photo_id AND owner_id = @user_id);
-
 -- name: ListUserSummaries :many
 SELECT users.id, users.display_name, users.photo_id, users.home_town, users.act_kinds, users.skills,
     users.rating_sum, users.rating_count, users.deleted_at,

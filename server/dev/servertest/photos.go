@@ -5,6 +5,7 @@ import (
 	"image"
 	"image/jpeg"
 	"mime/multipart"
+	"path/filepath"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -37,4 +38,12 @@ func (u *User) UploadPhoto() api.Photo {
 
 func (u *User) TryGetPhoto(photoID uuid.UUID) *Response {
 	return u.Read(u.API.GetPhoto(u.T.Context(), photoID))
+}
+
+// ListPhotoFiles runs the waiting tasks and returns the paths in the disk store.
+func (s *Server) ListPhotoFiles() []string {
+	s.DrainTasks()
+	paths, err := filepath.Glob(filepath.Join(s.Config.Photos.Directory, "*", "*"))
+	require.NoError(s.T, err)
+	return paths
 }

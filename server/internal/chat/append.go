@@ -45,9 +45,17 @@ func AppendEvent(ctx context.Context, tx *postgres.Tx, event Event) error {
 
 // AppendEvents adds an event by job's booker to the existing thread of each of performerIDs. The
 // statement count does not depend on len(performerIDs).
-func AppendEvents(ctx context.Context, tx *postgres.Tx, job db.Job, eventType api.ThreadEventType, performerIDs []uuid.UUID) error {
+func AppendEvents(
+	ctx context.Context,
+	tx *postgres.Tx,
+	job db.Job,
+	eventType api.ThreadEventType,
+	performerIDs []uuid.UUID,
+) error {
 	return appendMessages(ctx, tx, db.AppendMessagesParams{
-		ThreadIDs: convert.Slice(performerIDs, func(performerID uuid.UUID) uuid.UUID { return DeriveThreadID(job.ID, performerID) }),
+		ThreadIDs: convert.Slice(performerIDs, func(performerID uuid.UUID) uuid.UUID {
+			return DeriveThreadID(job.ID, performerID)
+		}),
 		SenderID:  job.BookerID,
 		EventType: new(string(eventType)),
 	})
@@ -61,8 +69,11 @@ func AppendApplication(ctx context.Context, tx *postgres.Tx, job db.Job, applica
 		ActorID:     application.PerformerID,
 		Type:        api.ThreadEventTypeApplicationCreated,
 	})
-	if err != nil || application.Message == "" {
+	if err != nil {
 		return err
+	}
+	if application.Message == "" {
+		return nil
 	}
 	return appendMessages(ctx, tx, db.AppendMessagesParams{
 		ThreadIDs: []uuid.UUID{DeriveThreadID(job.ID, application.PerformerID)},

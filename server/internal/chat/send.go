@@ -12,14 +12,17 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/notifications"
+	"understudy/server/internal/photos"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/realtime"
 )
 
 var (
-	errThreadReadOnly = apperror.New(api.ErrorCodeThreadReadOnly, "thread is read-only after a block, suspension or deletion")
-	errEmptyMessage   = apperror.NewFieldError("text", api.FieldErrorCodeRequired, "is required without photoId")
-	errUnknownPhoto   = apperror.NewFieldError("photoId", api.FieldErrorCodeInvalid, "must identify a photo that the caller uploaded")
+	errThreadReadOnly = apperror.New(
+		api.ErrorCodeThreadReadOnly,
+		"thread is read-only after a block, suspension or deletion",
+	)
+	errEmptyMessage = apperror.NewFieldError("text", api.FieldErrorCodeRequired, "is required without photoId")
 )
 
 // SendMessage stores the message in frame and notifies the other member. The resulting message.new
@@ -47,12 +50,12 @@ func sendMessage(ctx context.Context, tx *postgres.Tx, senderID uuid.UUID, frame
 	if _, err := tx.LockUsers(ctx, []uuid.UUID{senderID, peerID}); err != nil {
 		return fmt.Errorf("lock members of thread %s: %w", frame.ThreadID, err)
 	}
-	existing, err := tx.GetMessage(ctx, frame.ID)
-	if err == nil {
-		return acknowledgeRepeat(ctx, tx, senderID, frame.ThreadID, existing)
-	}
-	if !postgres.IsNoRows(err) {
+	existing, err := postgres.MapOptional(tx.GetMessage(ctx, frame.ID))
+	if err != nil {
 		return fmt.Errorf("get message %s: %w", frame.ID, err)
+	}
+	if existing != nil {
+		return acknowledgeRepeat(ctx, tx, senderID, frame.ThreadID, *existing)
 	}
 
 	thread, err := tx.GetThreadState(ctx, frame.ThreadID)
@@ -62,8 +65,10 @@ func sendMessage(ctx context.Context, tx *postgres.Tx, senderID uuid.UUID, frame
 	if thread.ReadOnly {
 		return errThreadReadOnly
 	}
-	if err := checkPhotoOwner(ctx, tx, senderID, frame); err != nil {
-		return err
+	if frame.PhotoID != nil {
+		if err := photos.LockOwnedPhoto(ctx, tx, senderID, *frame.PhotoID); err != nil {
+			return err
+		}
 	}
 	err = appendMessages(ctx, tx, db.AppendMessagesParams{
 		ID:        &frame.ID,
@@ -84,25 +89,20 @@ func sendMessage(ctx context.Context, tx *postgres.Tx, senderID uuid.UUID, frame
 	}, peerID)
 }
 
-func acknowledgeRepeat(ctx context.Context, tx *postgres.Tx, senderID, threadID uuid.UUID, existing db.MessageDetail) error {
+func acknowledgeRepeat(
+	ctx context.Context,
+	tx *postgres.Tx,
+	senderID, threadID uuid.UUID,
+	existing db.MessageDetail,
+) error {
 	if existing.SenderID != senderID || existing.ThreadID != threadID {
 		return apperror.ErrIDConflict
 	}
-	return realtime.Publish(ctx, tx, realtime.Event{Type: realtime.EventMessageNew, UserID: existing.SenderID, RefID: existing.ID})
-}
-
-func checkPhotoOwner(ctx context.Context, tx *postgres.Tx, senderID uuid.UUID, frame api.MessageSendFrame) error {
-	if frame.PhotoID == nil {
-		return nil
-	}
-	isOwner, err := tx.IsPhotoOwner(ctx, db.IsPhotoOwnerParams{PhotoID: *frame.PhotoID, UserID: senderID})
-	if err != nil {
-		return fmt.Errorf("check owner of photo %s: %w", frame.PhotoID, err)
-	}
-	if !isOwner {
-		return errUnknownPhoto
-	}
-	return nil
+	return realtime.Publish(ctx, tx, realtime.Event{
+		Type:   realtime.EventMessageNew,
+		UserID: existing.SenderID,
+		RefID:  existing.ID,
+	})
 }
 
 func getTrimmedText(frame api.MessageSendFrame) string {

@@ -17,6 +17,8 @@ import (
 	"understudy/server/internal/postgres"
 )
 
+var errUnknownPhoto = apperror.NewFieldError("photoId", api.FieldErrorCodeInvalid, "must be one of the caller's photos")
+
 // Service uploads, serves and deletes photos.
 type Service struct {
 	database    *postgres.Database
@@ -32,6 +34,19 @@ func NewService(database *postgres.Database, store Store) *Service {
 // FormatURL returns the path from which photoID is downloaded.
 func FormatURL(photoID uuid.UUID) string {
 	return "/photos/" + photoID.String()
+}
+
+// LockOwnedPhoto keeps photoID until tx ends, so that a profile or message can reference it. It
+// returns a 422 error unless ownerID has uploaded the photo.
+func LockOwnedPhoto(ctx context.Context, tx *postgres.Tx, ownerID, photoID uuid.UUID) error {
+	_, err := tx.LockOwnedPhoto(ctx, db.LockOwnedPhotoParams{ID: photoID, OwnerID: ownerID})
+	if postgres.IsNoRows(err) {
+		return errUnknownPhoto
+	}
+	if err != nil {
+		return fmt.Errorf("lock photo %s: %w", photoID, err)
+	}
+	return nil
 }
 
 // UploadPhoto stores the image in upload as photoID. A stored photo never changes: repeating
@@ -68,7 +83,11 @@ func (s *Service) storeImage(ctx context.Context, photoID uuid.UUID, encoded enc
 	if err := s.store.PutFile(ctx, photoID, encoded.content); err != nil {
 		return db.Photo{}, err
 	}
-	photo, err := s.database.MarkPhotoStored(ctx, db.MarkPhotoStoredParams{ID: photoID, Width: encoded.width, Height: encoded.height})
+	photo, err := s.database.MarkPhotoStored(ctx, db.MarkPhotoStoredParams{
+		ID:     photoID,
+		Width:  encoded.width,
+		Height: encoded.height,
+	})
 	if postgres.IsNoRows(err) {
 		// The owner's account was deleted during the upload, so nothing else will delete the file.
 		return db.Photo{}, errors.Join(apperror.ErrUnauthenticated, s.store.DeleteFile(ctx, photoID))

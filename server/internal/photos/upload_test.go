@@ -8,8 +8,10 @@ import (
 	"image/gif"
 	"image/jpeg"
 	"image/png"
+	"io"
 	"net/http"
 	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -111,7 +113,11 @@ func TestUploadNamesExceededLimit(t *testing.T) {
 		t.Run(limit, func(t *testing.T) {
 			response := servertest.New(t).SignUp().TryUploadPhoto(uuid.New(), content)
 
-			require.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge).Message, limit)
+			require.Contains(
+				t,
+				response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge).Message,
+				limit,
+			)
 		})
 	}
 }
@@ -141,7 +147,14 @@ func TestUploadRefusesInvalidImageAndStoresNothing(t *testing.T) {
 func TestUploadRequiresFilePart(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
-	response := user.Read(user.API.UploadPhotoWithBody(t.Context(), uuid.New(), "multipart/form-data; boundary=b", strings.NewReader("--b--\r\n")))
+	response := user.Read(
+		user.API.UploadPhotoWithBody(
+			t.Context(),
+			uuid.New(),
+			"multipart/form-data; boundary=b",
+			strings.NewReader("--b--\r\n"),
+		),
+	)
 
 	response.RequireFieldError("file", api.FieldErrorCodeRequired)
 }
@@ -163,4 +176,17 @@ func TestUploadRefusesIDOfAnotherUser(t *testing.T) {
 	response := server.SignUp().TryUploadPhoto(photo.ID, servertest.EncodeJPEG(t, 8, 8))
 
 	response.RequireError(http.StatusConflict, api.ErrorCodeIDConflict)
+}
+
+func TestPhotoOfFailedUploadCannotBeAttached(t *testing.T) {
+	server := servertest.New(t, servertest.WithLogOutput(io.Discard))
+	user, photoID := server.SignUp(), uuid.New()
+	// A file at the path of the photo's directory makes the store fail.
+	require.NoError(t, os.WriteFile(filepath.Join(server.Config.Photos.Directory, photoID.String()[:2]), nil, 0o600))
+	response := user.TryUploadPhoto(photoID, servertest.EncodeJPEG(t, 8, 8))
+	response.RequireError(http.StatusInternalServerError, api.ErrorCodeInternalError)
+
+	response = user.TryUpdateMe(api.UpdateUserRequest{PhotoID: &photoID})
+
+	response.RequireFieldError("photoId", api.FieldErrorCodeInvalid)
 }

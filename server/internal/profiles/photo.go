@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"understudy/server/internal/api"
-	"understudy/server/internal/apperror"
 	"understudy/server/internal/db"
 	"understudy/server/internal/photos"
 	"understudy/server/internal/postgres"
@@ -25,21 +24,6 @@ func (s *Service) DeletePhoto(ctx context.Context, userID uuid.UUID) (api.User, 
 		}
 		return LoadUser(ctx, tx.Queries, tx.Now, userID)
 	})
-}
-
-func checkPhotoOwner(ctx context.Context, tx *postgres.Tx, photoID, userID uuid.UUID) error {
-	isOwner, err := tx.IsPhotoOwner(ctx, db.IsPhotoOwnerParams{PhotoID: photoID, UserID: userID})
-	if err != nil {
-		return fmt.Errorf("get owner of photo %s: %w", photoID, err)
-	}
-	if !isOwner {
-		return apperror.NewFieldError(
-			"photoId",
-			api.FieldErrorCodeInvalid,
-			"must identify a photo that the caller uploaded",
-		)
-	}
-	return nil
 }
 
 // replacePhoto sets or, with a nil photoID, removes the profile photo. A sweep deletes the previous one.

@@ -9,6 +9,7 @@ import (
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
 	"understudy/server/internal/db"
+	"understudy/server/internal/photos"
 	"understudy/server/internal/postgres"
 )
 
@@ -25,7 +26,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, request api.
 			return api.User{}, err
 		}
 		if request.PhotoID != nil {
-			if err := checkPhotoOwner(ctx, tx, *request.PhotoID, userID); err != nil {
+			if err := photos.LockOwnedPhoto(ctx, tx, userID, *request.PhotoID); err != nil {
 				return api.User{}, err
 			}
 			if err := replacePhoto(ctx, tx, user, request.PhotoID); err != nil {
