@@ -611,6 +611,13 @@ paths:
             type: array
             items: { $ref: '#/components/schemas/ActKind' }
           x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' }
+        - name: skill
+          in: query
+          description: Hides jobs that ask for another skill. Jobs without a skill are kept.
+          schema:
+            type: array
+            items: { $ref: '#/components/schemas/Skill' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,dive,enum' }
         - $ref: '#/components/parameters/cursorQuery'
         - $ref: '#/components/parameters/limitQuery'
       responses:
@@ -1812,11 +1819,14 @@ components:
 
     CodeDelivery:
       type: object
-      required: [phone, resendInSeconds, expiresInSeconds]
+      required: [phone, formattedPhone, resendInSeconds, expiresInSeconds]
       properties:
         phone:
           type: string
           description: E.164 format.
+        formattedPhone:
+          type: string
+          description: For display, as in +44 7400 123456.
         resendInSeconds: { type: integer, format: int32 }
         expiresInSeconds: { type: integer, format: int32 }
 
@@ -1951,7 +1961,12 @@ components:
             - createdAt
           properties:
             email: { type: string }
-            phone: { type: string }
+            phone:
+              type: string
+              description: E.164 format.
+            formattedPhone:
+              type: string
+              description: For display, as in +44 7400 123456.
             hasPassword: { type: boolean }
             dob: { type: string, format: date }
             roles:
@@ -2399,6 +2414,10 @@ components:
               format: uuid
               description: >-
                 The current booking, or the cancelled one that ended the caller's part in the job.
+            bookingFeeMinor:
+              type: integer
+              format: int64
+              description: The fee of the confirmed booking, for its two parties.
             applicantCount:
               type: integer
               format: int32

@@ -10,6 +10,7 @@ import (
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
 	"understudy/server/internal/db"
+	"understudy/server/internal/locale"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/profiles"
 )
@@ -53,6 +54,7 @@ func (s *Service) RequestPhoneCode(ctx context.Context, request api.PhoneCodeReq
 	}
 	return api.CodeDelivery{
 		Phone:            phone,
+		FormattedPhone:   locale.FormatPhone(phone),
 		ResendInSeconds:  int32(codeResendInterval / time.Second),
 		ExpiresInSeconds: int32(codeLifetime / time.Second),
 	}, nil

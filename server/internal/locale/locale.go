@@ -1,4 +1,4 @@
-// Package locale formats money, dates and times in English, in the style of an ISO 3166-1 country.
+// Package locale formats values for display in English. A country is an ISO 3166-1 code.
 package locale
 
 import (
@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/bojanz/currency"
+	"github.com/nyaruka/phonenumbers"
 )
 
 var (
@@ -45,4 +46,13 @@ func FormatTime(localTime time.Time, country string) string {
 		return localTime.Format("3:04 PM")
 	}
 	return localTime.Format("15:04")
+}
+
+// FormatPhone groups the digits of an E.164 number, as in "+44 7400 123456".
+func FormatPhone(phone string) string {
+	number, err := phonenumbers.Parse(phone, "")
+	if err != nil {
+		return phone
+	}
+	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
 }

@@ -13,12 +13,21 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/geo"
+	"understudy/server/internal/locale"
 	"understudy/server/internal/photos"
 )
 
 // LoadSummaries returns the summary of each of userIDs in one query. userIDs may hold duplicates.
-func LoadSummaries(ctx context.Context, queries *db.Queries, now time.Time, userIDs []uuid.UUID) (map[uuid.UUID]api.UserSummary, error) {
-	rows, err := queries.ListUserSummaries(ctx, db.ListUserSummariesParams{IDs: userIDs, CancelledAfter: now.AddDate(-1, 0, 0)})
+func LoadSummaries(
+	ctx context.Context,
+	queries *db.Queries,
+	now time.Time,
+	userIDs []uuid.UUID,
+) (map[uuid.UUID]api.UserSummary, error) {
+	rows, err := queries.ListUserSummaries(ctx, db.ListUserSummariesParams{
+		IDs:            userIDs,
+		CancelledAfter: now.AddDate(-1, 0, 0),
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list user summaries: %w", err)
 	}
@@ -30,7 +39,12 @@ func LoadSummaries(ctx context.Context, queries *db.Queries, now time.Time, user
 }
 
 // ListSummaries is LoadSummaries in the order of userIDs.
-func ListSummaries(ctx context.Context, queries *db.Queries, now time.Time, userIDs []uuid.UUID) ([]api.UserSummary, error) {
+func ListSummaries(
+	ctx context.Context,
+	queries *db.Queries,
+	now time.Time,
+	userIDs []uuid.UUID,
+) ([]api.UserSummary, error) {
 	summaries, err := LoadSummaries(ctx, queries, now, userIDs)
 	return convert.Slice(userIDs, func(userID uuid.UUID) api.UserSummary { return summaries[userID] }), err
 }
@@ -82,6 +96,9 @@ func LoadUser(ctx context.Context, queries *db.Queries, now time.Time, userID uu
 		PayoutAccountID:        user.PayoutAccountID,
 		PayoutLastFour:         user.PayoutLastFour,
 		CreatedAt:              user.CreatedAt,
+	}
+	if user.Phone != nil {
+		account.FormattedPhone = new(locale.FormatPhone(*user.Phone))
 	}
 	if user.Plan == db.PlanPro && user.StandbyUntil != nil && user.StandbyUntil.After(now) {
 		account.OnStandby = true
