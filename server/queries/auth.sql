@@ -3,7 +3,10 @@ INSERT INTO sessions (id, token_hash, user_id, created_at, last_used_at)
 VALUES (@id, @token_hash, @user_id, @now, @now);
 
 -- name: GetSessionByToken :one
-SELECT id, user_id, last_used_at FROM sessions WHERE token_hash = @token_hash AND last_used_at > @idle_cutoff;
+SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.home_lat, users.home_lng, users.radius_km, users.country
+FROM sessions
+JOIN users ON users.id = sessions.user_id
+WHERE sessions.token_hash = @token_hash AND sessions.last_used_at > @idle_cutoff;
 
 -- name: RenewSession :exec
 UPDATE sessions SET last_used_at = @now WHERE id = @id;

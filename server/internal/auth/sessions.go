@@ -28,6 +28,15 @@ var errAccountSuspended = apperror.New(api.ErrorCodeAccountSuspended, "account i
 type Session struct {
 	ID     uuid.UUID
 	UserID uuid.UUID
+	// Home is read with the session, which saves the feed a round trip to the database.
+	Home HomeArea
+}
+
+// HomeArea holds a user's search defaults.
+type HomeArea struct {
+	Lat, Lng float64
+	RadiusKm int32
+	Country  string
 }
 
 // Authenticate returns the session of token and postpones its expiry. Deletion and suspension end
@@ -49,7 +58,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 			return Session{}, fmt.Errorf("renew session %s: %w", row.ID, err)
 		}
 	}
-	return Session{ID: row.ID, UserID: row.UserID}, nil
+	home := HomeArea{Lat: row.HomeLat, Lng: row.HomeLng, RadiusKm: row.RadiusKm, Country: row.Country}
+	return Session{ID: row.ID, UserID: row.UserID, Home: home}, nil
 }
 
 // LogOut ends the session sessionID.

@@ -7,7 +7,7 @@ import (
 )
 
 func (h *handler) SearchJobs(ctx context.Context, request api.SearchJobsRequestObject) (api.SearchJobsResponseObject, error) {
-	page, err := h.Jobs.SearchJobs(ctx, getUserID(ctx), request.Params)
+	page, err := h.Jobs.SearchJobs(ctx, getSession(ctx), request.Params)
 	return api.SearchJobs200JSONResponse(page), err
 }
 

@@ -12,6 +12,7 @@ import (
 
 	"understudy/server/internal/api"
 	"understudy/server/internal/apperror"
+	"understudy/server/internal/auth"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/geo"
@@ -32,17 +33,13 @@ type feedKey struct {
 
 // SearchJobs returns the jobs that take applications, by venue-local date, then distance, then start.
 // It omits the viewer's own jobs and those of blocked users.
-func (s *Service) SearchJobs(ctx context.Context, viewerID uuid.UUID, params api.SearchJobsParams) (api.JobSummaryPage, error) {
+func (s *Service) SearchJobs(ctx context.Context, viewer auth.Session, params api.SearchJobsParams) (api.JobSummaryPage, error) {
 	if err := validateFilters(params); err != nil {
 		return api.JobSummaryPage{}, err
 	}
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, feedKey{})
 	if err != nil {
 		return api.JobSummaryPage{}, err
-	}
-	viewer, err := s.database.GetUser(ctx, viewerID)
-	if err != nil {
-		return api.JobSummaryPage{}, fmt.Errorf("get user %s: %w", viewerID, err)
 	}
 	rows, err := s.database.SearchJobs(ctx, buildFeedQuery(viewer, params, page, s.database.Now()))
 	if err != nil {
@@ -78,14 +75,14 @@ func validateFilters(params api.SearchJobsParams) error {
 	return fieldErrors.Err()
 }
 
-func buildFeedQuery(viewer db.User, params api.SearchJobsParams, page postgres.Page[feedKey], now time.Time) db.SearchJobsParams {
-	lat, lng := convert.ValueOr(params.Lat, viewer.HomeLat), convert.ValueOr(params.Lng, viewer.HomeLng)
-	radiusKm := float64(convert.ValueOr(params.RadiusKm, viewer.RadiusKm))
+func buildFeedQuery(viewer auth.Session, params api.SearchJobsParams, page postgres.Page[feedKey], now time.Time) db.SearchJobsParams {
+	lat, lng := convert.ValueOr(params.Lat, viewer.Home.Lat), convert.ValueOr(params.Lng, viewer.Home.Lng)
+	radiusKm := float64(convert.ValueOr(params.RadiusKm, viewer.Home.RadiusKm))
 	box := geo.NewBoundingBox(lat, lng, radiusKm)
 	lowerDateBounds := []time.Time{geo.GetLocalDate(now, earliestZone), page.After.Date, convert.ValueOrZero(params.DateFrom).Time}
 
 	query := db.SearchJobsParams{
-		ViewerID: viewer.ID, Now: now, RowLimit: page.RowLimit(),
+		ViewerID: viewer.UserID, Now: now, RowLimit: page.RowLimit(),
 		Lat: lat, Lng: lng, RadiusKm: radiusKm,
 		MinLat: box.MinLat, MaxLat: box.MaxLat, MinLng: box.MinLng, MaxLng: box.MaxLng,
 		AfterDate: page.After.Date, AfterDistanceKm: page.After.DistanceKm, AfterStartsAt: page.After.StartsAt, AfterID: page.After.ID,
@@ -98,7 +95,7 @@ func buildFeedQuery(viewer db.User, params api.SearchJobsParams, page postgres.P
 		query.DateTo = &params.DateTo.Time
 	}
 	if query.MinFeeMinor > 0 {
-		query.Currency = new(normalizeCurrency(params.Currency, geo.GetCurrency(viewer.Country)))
+		query.Currency = new(normalizeCurrency(params.Currency, geo.GetCurrency(viewer.Home.Country)))
 	}
 	return query
 }
