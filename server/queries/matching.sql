@@ -55,7 +55,7 @@ LEFT JOIN offers ON offers.id = (
     LIMIT 1
 )
 -- The subquery hides the array's length from the planner, which then reuses one cached plan.
-WHERE jobs.id = ANY(ARRAY(SELECT unnest(@job_ids::uuid[])))
+WHERE jobs.id = ANY((SELECT @job_ids::uuid[])::uuid[])
 ORDER BY page.source_rank, page.rating_sum DESC, page.performer_id;
 
 -- name: CreateJobAlerts :many
