@@ -61,7 +61,7 @@ CREATE TABLE jobs (
     created_at           timestamptz NOT NULL
 );
 CREATE INDEX jobs_feed_idx ON jobs (local_date, lat, lng, act_kind, fee_minor)
-    INCLUDE (id, booker_id, currency, starts_at, application_deadline)
+    INCLUDE (id, booker_id, skill, currency, starts_at, application_deadline)
     WHERE status IN ('open', 'offered');
 CREATE INDEX jobs_booker_idx ON jobs (booker_id, starts_at, id);
 CREATE INDEX jobs_venue_idx ON jobs (venue_id) WHERE venue_id IS NOT NULL;

@@ -90,6 +90,7 @@ func buildFeedQuery(viewer auth.Session, params api.SearchJobsParams, page postg
 		DateFrom:    slices.MaxFunc(lowerDateBounds, time.Time.Compare),
 		MinFeeMinor: convert.ValueOrZero(params.MinFeeMinor),
 		ActKinds:    convert.Strings[string](convert.ValueOrZero(params.ActKind)),
+		Skills:      convert.Strings[string](convert.ValueOrZero(params.Skill)),
 	}
 	if params.DateTo != nil {
 		query.DateTo = &params.DateTo.Time

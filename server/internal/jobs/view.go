@@ -48,6 +48,9 @@ func (s *Service) GetJob(ctx context.Context, viewerID, jobID uuid.UUID) (api.Jo
 	if isBooker || isBookedPerformer {
 		view.VenueSnapshot.Address, view.VenueSnapshot.AccessNotes = &job.Address, &job.AccessNotes
 		view.BookedPerformerID = job.BookedPerformerID
+		if job.Status == db.JobStatusBooked {
+			view.BookingFeeMinor = &participation.AgreedFeeMinor
+		}
 	}
 	if !isBooker {
 		return s.addPerformerFields(ctx, view, job, viewerID, now)
