@@ -32,12 +32,19 @@ export function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
     { key: 'profile', icon: User, label: t('navigation.profile') },
   ];
 
+  // A screen scrolls to its top when its tab is pressed again.
+  function selectTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <TabBar
       items={tabs.map((tab) => ({
         ...tab,
         isActive: tab.key === activeRouteName,
-        onPress: () => navigation.navigate(tab.key),
+        onPress: () => selectTab(tab.key),
       }))}
       centerAction={
         isBooker

@@ -1,5 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BookingSync } from '@/features/bookings/components/BookingSync';
@@ -7,15 +5,17 @@ import { ThreadSync } from '@/features/chat/components/ThreadSync';
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
 import { useRealtime } from '@/features/realtime/hooks/useRealtime';
 
+import { ScreenStack } from './ScreenStack';
+
 export function SignedInStack(): ReactElement {
   useRealtime();
   usePushNotifications();
 
   return (
-    <BottomSheetModalProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+    <>
+      <ScreenStack />
       <BookingSync />
       <ThreadSync />
-    </BottomSheetModalProvider>
+    </>
   );
 }

@@ -22,6 +22,8 @@ export function useConnectivity(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
+      // Suspension fails the requests in flight, which marks the app as offline.
+      if (state === 'active') void probeServer();
     });
     return () => subscription.remove();
   }, []);
