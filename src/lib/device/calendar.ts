@@ -14,7 +14,10 @@ async function getWritableCalendarId(): Promise<string> {
   return calendar.id;
 }
 
-function hasEvent(eventId: string): Promise<boolean> {
+/** Rejects without calendar access, where a failed lookup does not mean a missing event. */
+async function hasEvent(eventId: string): Promise<boolean> {
+  const { granted } = await Calendar.getCalendarPermissionsAsync();
+  if (!granted) throw new Error(`No calendar permission to look up event ${eventId}`);
   return Calendar.getEventAsync(eventId).then(
     () => true,
     () => false,

@@ -56,7 +56,9 @@ export const pushService: PushService = {
   subscribeToTaps(listener) {
     function reportTap(response: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data as PushData);
+      // iOS reports no data for a remote payload without a `body` object.
+      const { data } = response.notification.request.content;
+      if (data) listener(data as PushData);
     }
 
     const launchResponse = Notifications.getLastNotificationResponse();

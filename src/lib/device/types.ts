@@ -33,7 +33,7 @@ export interface DeviceCalendar {
   requestPermission: () => Promise<boolean>;
   /** Updates `eventId` if that event still exists, or creates one. Resolves with the event's id. */
   saveEvent: (event: CalendarEvent, eventId?: string) => Promise<string>;
-  /** Does nothing when the event no longer exists. */
+  /** Does nothing when the event no longer exists. Rejects without calendar access. */
   deleteEvent: (eventId: string) => Promise<void>;
 }
 

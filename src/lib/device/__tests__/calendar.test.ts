@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { deviceCalendar } from '../calendar';
 
 jest.mock('expo-calendar/legacy', () => ({
+  getCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDefaultCalendarAsync: jest.fn(async () => ({ id: 'default' })),
   getCalendarsAsync: jest.fn(async () => [
     { id: 'holidays', allowsModifications: false, isPrimary: true },
@@ -48,4 +49,10 @@ test('deletes only an event that still exists', async () => {
   await deviceCalendar.deleteEvent('deleted');
 
   expect(jest.mocked(Calendar.deleteEventAsync).mock.calls).toEqual([['existing']]);
+});
+
+test('deleting rejects after calendar access is revoked', async () => {
+  jest.mocked(Calendar.getCalendarPermissionsAsync).mockResolvedValueOnce({ granted: false });
+
+  await expect(deviceCalendar.deleteEvent('existing')).rejects.toThrow('No calendar permission');
 });

@@ -63,3 +63,14 @@ test('reports a tap while the app is running', () => {
 
   expect(listener.mock.calls).toEqual([[data]]);
 });
+
+test('ignores the tap of a push without data', () => {
+  nativeModule.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content: { data: null } } },
+  });
+  const listener = jest.fn();
+
+  pushService.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
+});
