@@ -1,6 +1,5 @@
-import type { BookingStatus, operations, PaymentDirection } from '@/types/api';
-
-type JobSearchParams = operations['searchJobs']['parameters']['query'];
+import type { JobSearchParams } from '@/services/jobs';
+import type { BookingStatus, PaymentDirection } from '@/types/api';
 
 /** Invalidating a resource's `all` key invalidates each of its other keys. */
 export const queryKeys = {
@@ -18,14 +17,12 @@ export const queryKeys = {
   towns: {
     all: ['towns'],
     search: (query: string, country?: string) => ['towns', 'search', { query, country }],
-    nearest: (lat: number, lng: number) => ['towns', 'nearest', { lat, lng }],
   },
   profiles: {
     all: ['profiles'],
     detail: (userId: string) => ['profiles', 'detail', userId],
   },
   venues: {
-    all: ['venues'],
     list: ['venues', 'list'],
     detail: (venueId: string) => ['venues', 'detail', venueId],
   },
@@ -67,7 +64,6 @@ export const queryKeys = {
   },
   device: {
     all: ['device'],
-    position: ['device', 'position'],
     pushPermission: ['device', 'pushPermission'],
     pushRegistration: ['device', 'pushRegistration'],
     storePlan: ['device', 'storePlan'],

@@ -23,6 +23,10 @@ for (const queryKey of [queryKeys.towns.all, queryKeys.deletionPreview, queryKey
   queryClient.setQueryDefaults(queryKey, { meta: { isTransient: true } });
 }
 
+export async function invalidateQueries(...keys: QueryKey[]): Promise<void> {
+  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
 const JOB_DEPENDENT_KEYS = [
   queryKeys.jobs.all,
   queryKeys.offers.all,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import type { LabeledAction } from '@/components/ui/Button';
 import { t } from '@/lib/i18n';
 import type { Role } from '@/types/api';
+import type { LabeledAction } from '@/components/ui';
 
 /** Returns the action that an empty screen offers to a user in `role`. */
 export function getFirstStepAction(role: Role): LabeledAction {

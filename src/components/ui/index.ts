@@ -40,6 +40,7 @@ export { QueryScreen } from './QueryScreen';
 export { RemoteImage } from './RemoteImage';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
+export { RowSkeleton } from './RowSkeleton';
 export { ScreenIntro } from './ScreenIntro';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';

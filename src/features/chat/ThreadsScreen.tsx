@@ -2,9 +2,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, TabScreen } from '@/components/ui';
+import { EmptyState, PagedList, RowSkeleton, TabScreen } from '@/components/ui';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
-import { NotificationsSkeleton } from '@/features/notifications/components/NotificationsSkeleton';
 import { useActiveRole } from '@/hooks/useActiveRole';
 import { useNow } from '@/hooks/useNow';
 import { useUnreadCounts } from '@/hooks/useUnreadCounts';
@@ -43,7 +42,7 @@ export function ThreadsScreen(): ReactElement {
           />
         )}
         gap="sm"
-        skeleton={<NotificationsSkeleton />}
+        skeleton={<RowSkeleton />}
         emptyState={
           <EmptyState
             icon={MessageCircle}

@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query';
 
 import { queryKeys } from '@/constants/queryKeys';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries, queryClient } from '@/lib/queryClient';
 import { listMessages } from '@/services/threads';
 import type { Message, MessagePage, Thread } from '@/types/api';
 
@@ -76,7 +76,6 @@ export function trimMessageCache(threadId: string): void {
 }
 
 /** Refetches everything that shows an unread message or notification. */
-export async function invalidateUnreadQueries(): Promise<void> {
-  const keys = [queryKeys.threads.list, queryKeys.notifications, queryKeys.unreadCounts];
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+export function invalidateUnreadQueries(): Promise<void> {
+  return invalidateQueries(queryKeys.threads.list, queryKeys.notifications, queryKeys.unreadCounts);
 }

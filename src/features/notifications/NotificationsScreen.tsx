@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DetailScreen, EmptyState, PagedList, Text } from '@/components/ui';
+import { Button, DetailScreen, EmptyState, PagedList, RowSkeleton, Text } from '@/components/ui';
 import { useActiveRole } from '@/hooks/useActiveRole';
 import { useNow } from '@/hooks/useNow';
 import { useUnreadCounts } from '@/hooks/useUnreadCounts';
@@ -11,7 +11,6 @@ import { addDays, formatRelativeDay, toLocalDate } from '@/utils/dates';
 import { getFirstStepAction } from '@/utils/firstStepAction';
 
 import { NotificationRow } from './components/NotificationRow';
-import { NotificationsSkeleton } from './components/NotificationsSkeleton';
 import { PushPermissionNotice } from './components/PushPermissionNotice';
 import {
   useMarkAllNotificationsRead,
@@ -70,7 +69,7 @@ export function NotificationsScreen(): ReactElement {
             <PushPermissionNotice />
           </>
         }
-        skeleton={<NotificationsSkeleton />}
+        skeleton={<RowSkeleton />}
         emptyState={
           <EmptyState
             icon={Bell}

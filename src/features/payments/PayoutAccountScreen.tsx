@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Column,
   DetailScreen,
   DiscardSheet,
   EmptyState,
@@ -13,9 +12,8 @@ import {
   ListRow,
   Notice,
   RowGroup,
-  Text,
+  ScreenIntro,
 } from '@/components/ui';
-import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useServerConfig } from '@/hooks/useServerConfig';
 import { goBack } from '@/utils/navigation';
@@ -32,7 +30,7 @@ export function PayoutAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { payoutLastFour: lastFour } = useCurrentUser();
   const config = useServerConfig();
-  const { form, guard, isSaving, submit } = usePayoutAccountForm();
+  const { form, guard, isSubmitting, submit } = usePayoutAccountForm();
   const title = t('payments.payoutAccount.title');
 
   if (config?.payments === false) {
@@ -53,7 +51,7 @@ export function PayoutAccountScreen(): ReactElement {
     <DetailScreen
       title={title}
       footer={
-        <Button label={t('payments.payoutAccount.save')} isBusy={isSaving} onPress={submit} />
+        <Button label={t('payments.payoutAccount.save')} isBusy={isSubmitting} onPress={submit} />
       }
     >
       {lastFour ? (
@@ -65,12 +63,10 @@ export function PayoutAccountScreen(): ReactElement {
           />
         </RowGroup>
       ) : null}
-      <Column gap="xs" style={{ paddingVertical: spacing.sm }}>
-        <Text variant="title" role="heading">
-          {t(`payments.payoutAccount.${lastFour ? 'changeHeadline' : 'addHeadline'}`)}
-        </Text>
-        <Text color="secondary">{t('payments.payoutAccount.message')}</Text>
-      </Column>
+      <ScreenIntro
+        title={t(`payments.payoutAccount.${lastFour ? 'changeHeadline' : 'addHeadline'}`)}
+        subtitle={t('payments.payoutAccount.message')}
+      />
       <FormTextField
         control={form.control}
         name="accountHolder"
@@ -97,7 +93,7 @@ export function PayoutAccountScreen(): ReactElement {
         hint={t('payments.payoutAccount.bankCodeHint')}
         {...BANK_IDENTIFIER_PROPS}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       <Notice tone="neutral" icon={Lock}>
         {t('payments.payoutAccount.privacy')}

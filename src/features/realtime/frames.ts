@@ -1,6 +1,6 @@
 import { queryKeys } from '@/constants/queryKeys';
 import { addMessageToCache, invalidateUnreadQueries } from '@/features/chat/messageCache';
-import { invalidateJobQueries, queryClient } from '@/lib/queryClient';
+import { invalidateJobQueries, invalidateQueries } from '@/lib/queryClient';
 import { recordSendFailure, removeMessage } from '@/stores/outboxStore';
 import type { ServerFrame } from '@/types/api';
 
@@ -27,7 +27,7 @@ export function cancelPendingInvalidations(): void {
 
 /** Refetches everything that a frame can change, since the server replays no missed frames. */
 export function invalidateRealtimeQueries(): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.messages.all });
+  void invalidateQueries(queryKeys.messages.all);
   scheduleInvalidation(invalidateJobQueries);
   scheduleInvalidation(invalidateUnreadQueries);
 }

@@ -39,8 +39,8 @@ test('drops data that the server no longer shares', async () => {
   expect(await listPersistedKeys()).toEqual([]);
 });
 
-test("never stores the device's position", async () => {
-  queryClient.setQueryData(queryKeys.towns.nearest(53.8, -1.55), {});
+test('never stores a town search', async () => {
+  queryClient.setQueryData(queryKeys.towns.search('leeds'), {});
 
   expect(await listPersistedKeys()).toEqual([]);
 });

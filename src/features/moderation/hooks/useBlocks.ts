@@ -3,7 +3,7 @@ import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/lib/i18n';
-import { invalidateJobQueries, queryClient } from '@/lib/queryClient';
+import { invalidateJobQueries, invalidateQueries } from '@/lib/queryClient';
 import { blockUser, listBlocks, unblockUser } from '@/services/moderation';
 import type { UserSummary } from '@/types/api';
 
@@ -11,8 +11,7 @@ export type ModeratedUser = Pick<UserSummary, 'id' | 'displayName'>;
 
 async function invalidateBlockQueries(): Promise<void> {
   await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.blocks }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.favorites }),
+    invalidateQueries(queryKeys.blocks, queryKeys.favorites),
     invalidateJobQueries(),
   ]);
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import {
   listNotifications,
   markAllNotificationsRead,
@@ -13,11 +13,8 @@ import type { Notification } from '@/types/api';
 
 import { getNotificationHref, type NotificationTarget } from '../notificationHref';
 
-async function invalidateNotificationQueries(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.unreadCounts }),
-  ]);
+function invalidateNotificationQueries(): Promise<void> {
+  return invalidateQueries(queryKeys.notifications, queryKeys.unreadCounts);
 }
 
 export function useNotifications(): PagedQuery<Notification> {

@@ -4,7 +4,7 @@ import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useDependencies } from '@/lib/dependencies';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import {
   exportPayments,
   getPayment,
@@ -15,7 +15,7 @@ import {
 import type { Payment, PaymentDirection, PaymentTotals } from '@/types/api';
 
 export function invalidatePaymentQueries(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: queryKeys.payments.all });
+  return invalidateQueries(queryKeys.payments.all);
 }
 
 export function usePayments(direction: PaymentDirection): PagedQuery<Payment> {

@@ -1,11 +1,11 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { showToast } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { setCurrentUser } from '@/hooks/useCurrentUser';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { createId } from '@/lib/createId';
 import { getErrorMessage, hasErrorCode } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
@@ -15,15 +15,9 @@ import { setPayoutAccount } from '@/services/payments';
 import { goBack } from '@/utils/navigation';
 
 import { payoutAccountSchema, type PayoutAccountValues } from '../schemas';
+import type { GuardedForm } from '@/types/forms';
 
-interface PayoutAccountForm {
-  form: UseFormReturn<PayoutAccountValues>;
-  guard: LeaveGuard;
-  isSaving: boolean;
-  submit: () => Promise<void>;
-}
-
-export function usePayoutAccountForm(): PayoutAccountForm {
+export function usePayoutAccountForm(): GuardedForm<PayoutAccountValues> {
   const form = useForm<PayoutAccountValues>({
     resolver: standardSchemaResolver(payoutAccountSchema),
     defaultValues: { accountHolder: '', accountNumber: '', bankCode: '' },
@@ -55,5 +49,5 @@ export function usePayoutAccountForm(): PayoutAccountForm {
     save.mutate({ id, ...values });
   }
 
-  return { form, guard, isSaving: save.isPending, submit: form.handleSubmit(saveValues) };
+  return { form, guard, isSubmitting: save.isPending, submit: form.handleSubmit(saveValues) };
 }

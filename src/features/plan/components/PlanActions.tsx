@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
-import type { LabeledAction } from '@/components/ui/Button';
+import { Button, Notice, type LabeledAction } from '@/components/ui';
 import type { BillingService } from '@/lib/billing';
 import type { Plan } from '@/types/api';
 

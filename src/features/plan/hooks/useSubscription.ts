@@ -6,7 +6,7 @@ import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import type { BillingService } from '@/lib/billing';
 import { ApiError, isRetryableError } from '@/lib/errors';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries, queryClient } from '@/lib/queryClient';
 import { resumeAfterUpgrade } from '@/stores/upgradeStore';
 import { submitReceipt } from '@/services/plan';
 import type { PlanStatus } from '@/types/api';
@@ -42,7 +42,7 @@ export function useSubscription(billingService: BillingService): Subscription {
     mutationFn: submitReceipt,
     onSuccess: (status) => {
       queryClient.setQueryData(queryKeys.plan, status);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+      void invalidateQueries(queryKeys.currentUser);
       if (status.plan === 'free') return setIssue('no_subscription');
 
       setIssue(null);

@@ -1,7 +1,7 @@
 import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { setCurrentUser } from '@/hooks/useCurrentUser';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import { updateCurrentUser } from '@/services/account';
 import type { UpdateUserRequest, User } from '@/types/api';
 
@@ -13,8 +13,7 @@ interface UpdateUserOptions {
 /** Also refetches the public profile, and the jobs, whose distances depend on the home area. */
 export function storeUpdatedUser(user: User): void {
   setCurrentUser(user);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.profiles.detail(user.id) });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.jobs.all });
+  void invalidateQueries(queryKeys.profiles.detail(user.id), queryKeys.jobs.all);
 }
 
 export function useUpdateUser({ onSuccess, onError }: UpdateUserOptions = {}): ApiMutation<

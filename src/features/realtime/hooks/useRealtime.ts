@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { queryKeys } from '@/constants/queryKeys';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { startConnection } from '../connection';
@@ -24,8 +24,7 @@ export function useRealtime(): void {
         return startOutboxSender(socket, userId);
       },
       // An HTTP request finds the cause: a 401 signs the user out, and no response means offline.
-      onConnectFailure: () =>
-        void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser }),
+      onConnectFailure: () => void invalidateQueries(queryKeys.currentUser),
     });
     return () => {
       stopConnection();

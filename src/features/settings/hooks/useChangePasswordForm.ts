@@ -5,12 +5,12 @@ import { z } from 'zod/v3';
 import { showToast } from '@/components/ui';
 import { currentPasswordSchema, newPasswordSchema } from '@/features/auth/schemas';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { t } from '@/lib/i18n';
 import { changePassword } from '@/services/account';
 import type { ChangePasswordRequest } from '@/types/api';
-import type { SubmittableForm } from '@/types/forms';
+import type { GuardedForm } from '@/types/forms';
 import { goBack } from '@/utils/navigation';
 
 const changePasswordSchema = z.object({
@@ -18,9 +18,7 @@ const changePasswordSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-export function useChangePasswordForm(): SubmittableForm<ChangePasswordRequest> & {
-  guard: LeaveGuard;
-} {
+export function useChangePasswordForm(): GuardedForm<ChangePasswordRequest> {
   const form = useForm({
     resolver: standardSchemaResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', newPassword: '' },

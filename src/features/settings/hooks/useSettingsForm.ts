@@ -4,11 +4,11 @@ import type { z } from 'zod/v3';
 
 import { showToast } from '@/components/ui';
 import { useUpdateUser } from '@/features/profile/hooks/useUpdateUser';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { t } from '@/lib/i18n';
 import type { UpdateUserRequest } from '@/types/api';
-import type { SubmittableForm } from '@/types/forms';
+import type { GuardedForm } from '@/types/forms';
 import { goBack } from '@/utils/navigation';
 
 interface SettingsFormOptions<Values> {
@@ -22,9 +22,7 @@ export function useSettingsForm<Values extends FieldValues>({
   schema,
   defaultValues,
   savedMessage,
-}: SettingsFormOptions<Values>): SubmittableForm<Values, UpdateUserRequest> & {
-  guard: LeaveGuard;
-} {
+}: SettingsFormOptions<Values>): GuardedForm<Values, UpdateUserRequest> {
   const form = useForm<Values, unknown, UpdateUserRequest>({
     resolver: standardSchemaResolver(schema),
     defaultValues,

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row, Skeleton } from '@/components/ui';
 import { radii } from '@/constants/theme';
+
+import { Column } from './Column';
+import { Row } from './Row';
+import { Skeleton } from './Skeleton';
 
 const ROW_COUNT = 6;
 
-export function NotificationsSkeleton(): ReactElement {
+export function RowSkeleton(): ReactElement {
   const { t } = useTranslation();
 
   return (
