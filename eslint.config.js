@@ -29,6 +29,14 @@ module.exports = defineConfig([
     ignores: ['**/__tests__/**'],
     rules: {
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate: with push, a double tap opens the screen twice.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

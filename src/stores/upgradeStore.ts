@@ -12,7 +12,7 @@ export const useUpgradeStore = create<UpgradeState>(() => ({ resumeAction: null 
 
 export function openUpgradePrompt(limitName: LimitName, resumeAction: () => void): void {
   useUpgradeStore.setState({ resumeAction });
-  router.push({ pathname: '/plan', params: { limitName } });
+  router.navigate({ pathname: '/plan', params: { limitName } });
 }
 
 export function clearResumeAction(): void {

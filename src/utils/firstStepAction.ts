@@ -7,6 +7,6 @@ import type { LabeledAction } from '@/components/ui';
 /** Returns the action that an empty screen offers to a user in `role`. */
 export function getFirstStepAction(role: Role): LabeledAction {
   return role === 'booker'
-    ? { label: t('navigation.postJob'), onPress: () => router.push('/jobs/new') }
+    ? { label: t('navigation.postJob'), onPress: () => router.navigate('/jobs/new') }
     : { label: t('navigation.feed'), onPress: () => router.dismissTo('/') };
 }

@@ -16,7 +16,7 @@ export function SignInScreen(): ReactElement {
   const canResetPassword = useServerConfig()?.mail !== false;
 
   function openPasswordReset(): void {
-    router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
+    router.navigate({ pathname: '/reset-password', params: { email: form.getValues('email') } });
   }
 
   return (

@@ -40,13 +40,13 @@ export function WelcomeScreen(): ReactElement {
           <Button
             label={t('auth.createAccount')}
             size={buttonSize}
-            onPress={() => router.push('/sign-up')}
+            onPress={() => router.navigate('/sign-up')}
           />
           <Button
             label={t('auth.signIn')}
             variant="secondary"
             size={buttonSize}
-            onPress={() => router.push('/sign-in')}
+            onPress={() => router.navigate('/sign-in')}
           />
           <Text variant="caption" align="center">
             {t('auth.welcome.ageNote')}

@@ -41,7 +41,7 @@ export function FavoritesScreen(): ReactElement {
             <UserRow
               user={performer}
               detail={joinDetails([formatActs(performer), performer.homeTown])}
-              onPress={() => router.push(`/users/${performer.id}`)}
+              onPress={() => router.navigate(`/users/${performer.id}`)}
               trailing={
                 <IconButton
                   icon={HeartOff}

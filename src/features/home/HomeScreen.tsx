@@ -53,7 +53,7 @@ export function HomeScreen(): ReactElement {
                 leading={<IconTile icon={MapPin} />}
                 label={t('home.venuesLabel')}
                 description={t('home.venuesHint')}
-                onPress={() => router.push('/venues')}
+                onPress={() => router.navigate('/venues')}
               />
             </RowGroup>
           </>

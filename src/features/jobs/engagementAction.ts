@@ -9,7 +9,7 @@ export function getEngagementAction({
   bookingId,
 }: Job): { label: string; onPress: () => void } | null {
   if (offerId)
-    return { label: t('jobs.viewOffer'), onPress: () => router.push(`/offers/${offerId}`) };
+    return { label: t('jobs.viewOffer'), onPress: () => router.navigate(`/offers/${offerId}`) };
   if (!bookingId) return null;
-  return { label: t('jobs.viewBooking'), onPress: () => router.push(`/bookings/${bookingId}`) };
+  return { label: t('jobs.viewBooking'), onPress: () => router.navigate(`/bookings/${bookingId}`) };
 }

@@ -31,7 +31,7 @@ export function PublicProfileScreen({ userId }: { userId: string }): ReactElemen
           variant="secondary"
           icon={Pencil}
           label={t('profile.edit')}
-          onPress={() => router.push('/settings/profile')}
+          onPress={() => router.navigate('/settings/profile')}
         />
       );
     }

@@ -33,14 +33,14 @@ export function AccountScreen(): ReactElement {
             label={t('settings.account.phone')}
             description={phone}
             value={phone ? null : t('settings.account.addPhone')}
-            onPress={() => router.push('/settings/phone')}
+            onPress={() => router.navigate('/settings/phone')}
           />
         )}
         {hasPassword && (
           <ListRow
             icon={KeyRound}
             label={t('settings.password.title')}
-            onPress={() => router.push('/settings/password')}
+            onPress={() => router.navigate('/settings/password')}
           />
         )}
       </RowGroup>
@@ -59,7 +59,7 @@ export function AccountScreen(): ReactElement {
           icon={Trash}
           label={t('settings.deletion.title')}
           isDestructive
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </RowGroup>
     </DetailScreen>

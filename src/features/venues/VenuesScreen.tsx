@@ -13,7 +13,7 @@ export function VenuesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useVenues();
   const venues = query.data ?? [];
-  const addAction = { label: t('venues.add'), onPress: () => router.push('/venues/new') };
+  const addAction = { label: t('venues.add'), onPress: () => router.navigate('/venues/new') };
 
   return (
     <DetailScreen

@@ -62,7 +62,7 @@ export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): R
           label={t('applicants.viewOffer')}
           size="small"
           flex
-          onPress={() => router.push(`/offers/${job.offerId}`)}
+          onPress={() => router.navigate(`/offers/${job.offerId}`)}
         />
       )}
       {group === 'booked' && job.bookingId && (
@@ -70,7 +70,7 @@ export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): R
           label={t('applicants.viewBooking')}
           size="small"
           flex
-          onPress={() => router.push(`/bookings/${job.bookingId}`)}
+          onPress={() => router.navigate(`/bookings/${job.bookingId}`)}
         />
       )}
     </Row>

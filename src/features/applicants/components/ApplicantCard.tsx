@@ -29,7 +29,7 @@ export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): Reac
       <UserRow
         user={performer}
         trailing={!isCompact && badge}
-        onPress={() => router.push(`/users/${performer.id}`)}
+        onPress={() => router.navigate(`/users/${performer.id}`)}
       />
       {isCompact && badge}
     </>

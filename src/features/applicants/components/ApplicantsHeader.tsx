@@ -22,7 +22,7 @@ export function ApplicantsHeader({
   const now = useNow();
   const duplicateAction = {
     label: t('applicants.postAgain'),
-    onPress: () => router.push({ pathname: '/jobs/new', params: { duplicateJobId: job.id } }),
+    onPress: () => router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: job.id } }),
   };
 
   return (

@@ -55,7 +55,7 @@ export function AccountStep({ onSubmit }: { onSubmit: () => void }): ReactElemen
             <Button
               variant="link"
               label={t('auth.signUp.signInLink')}
-              onPress={() => router.push('/sign-in')}
+              onPress={() => router.navigate('/sign-in')}
             />
           )}
           <NewPasswordField name="password" label={t('auth.password')} onSubmit={onSubmit} />

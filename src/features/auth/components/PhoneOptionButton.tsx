@@ -16,7 +16,7 @@ export function PhoneOptionButton(): ReactElement | null {
       size="small"
       icon={Smartphone}
       label={t('auth.usePhone')}
-      onPress={() => router.push('/phone')}
+      onPress={() => router.navigate('/phone')}
     />
   );
 }

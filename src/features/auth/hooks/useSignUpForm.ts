@@ -59,7 +59,7 @@ export function useSignUpForm(photo: LocalPhoto | null): SignUpForm {
     if (!(error instanceof ApiError)) return false;
     if (error.fields?.signupToken) {
       showToast({ message: t('auth.signUp.verificationExpired'), tone: 'warning' });
-      router.push('/phone');
+      router.navigate('/phone');
       return true;
     }
     const invalidStepIndex = findInvalidStepIndex(error.fields ?? {});

@@ -21,7 +21,7 @@ export function CounterpartyCard({ booking }: { booking: Booking }): ReactElemen
       <Overline>{t(`bookings.counterparty.${booking.role}`)}</Overline>
       <UserRow
         user={counterparty}
-        onPress={() => router.push(`/users/${counterparty.id}`)}
+        onPress={() => router.navigate(`/users/${counterparty.id}`)}
         trailing={
           booking.status !== 'confirmed' && (
             <IconButton

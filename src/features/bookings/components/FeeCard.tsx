@@ -24,7 +24,7 @@ export function FeeCard({ booking }: { booking: Booking }): ReactElement {
   return (
     <Card
       accessibilityLabel={t('bookings.fee.label', { fee, status: badge.label })}
-      onPress={() => router.push(`/payments/${booking.paymentId}`)}
+      onPress={() => router.navigate(`/payments/${booking.paymentId}`)}
     >
       <Row>
         <Column gap="none" flex>

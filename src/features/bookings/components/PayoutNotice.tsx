@@ -18,7 +18,7 @@ export function PayoutNotice({ booking }: { booking: Booking }): ReactElement | 
   if (booking.role === 'performer' && isReleaseExpected && !payoutAccountId) {
     const action = {
       label: t('bookings.fee.payoutAction'),
-      onPress: () => router.push('/payments/payout-account'),
+      onPress: () => router.navigate('/payments/payout-account'),
     };
     return (
       <Notice variant="filled" icon={Landmark} action={action}>

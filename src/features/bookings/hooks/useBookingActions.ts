@@ -39,14 +39,14 @@ export function useBookingActions(
   const actions: Record<BookingActionName, Omit<ResolvedAction, 'label'>> = {
     markEnRoute: { icon: Car, isBusy: enRoute.isPending, onPress: enRoute.mutate },
     rate: { icon: Star, onPress: () => openSheet('rate') },
-    findCover: { icon: Users, onPress: () => router.push(`/jobs/${jobId}/applicants`) },
+    findCover: { icon: Users, onPress: () => router.navigate(`/jobs/${jobId}/applicants`) },
     findWork: { icon: Search, onPress: openFeed },
-    viewJob: { icon: FileText, onPress: () => router.push(`/jobs/${jobId}`) },
-    editNotes: { icon: Pencil, onPress: () => router.push(`/jobs/${jobId}/edit`) },
+    viewJob: { icon: FileText, onPress: () => router.navigate(`/jobs/${jobId}`) },
+    editNotes: { icon: Pencil, onPress: () => router.navigate(`/jobs/${jobId}/edit`) },
     bookAgain: {
       icon: Repeat,
       onPress: () =>
-        router.push({ pathname: '/jobs/new', params: { duplicateJobId: jobId, performerId } }),
+        router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: jobId, performerId } }),
     },
     openDispute: { icon: TriangleAlert, onPress: () => openSheet('openDispute') },
     cancelBooking: {

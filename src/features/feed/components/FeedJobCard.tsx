@@ -22,7 +22,7 @@ export const FeedJobCard = memo(function FeedJobCard({ job, now }: FeedJobCardPr
       detail={job.distanceKm === undefined ? null : formatDistance(job.distanceKm)}
       badge={badge && <Badge {...badge} />}
       badgeLabel={badge?.label}
-      onPress={() => router.push(`/jobs/${job.id}`)}
+      onPress={() => router.navigate(`/jobs/${job.id}`)}
     />
   );
 });

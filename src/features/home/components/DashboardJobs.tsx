@@ -58,7 +58,7 @@ export function DashboardJobs({
             description={job.venueSnapshot.name}
             value={formatMoney(job.feeMinor, job.currency)}
             onPress={() =>
-              router.push({ pathname: '/jobs/new', params: { duplicateJobId: job.id } })
+              router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: job.id } })
             }
           />
         ))}

@@ -27,7 +27,7 @@ const AVATAR_SIZE = 48;
 const PREVIEW_COUNT = 12;
 
 function openFavorites(): void {
-  router.push('/favorites');
+  router.navigate('/favorites');
 }
 
 export function FavoritesSection({ query }: { query: PagedQuery<UserSummary> }): ReactElement {
@@ -71,7 +71,7 @@ export function FavoritesSection({ query }: { query: PagedQuery<UserSummary> }):
             <Pressable
               key={user.id}
               accessibilityLabel={user.displayName}
-              onPress={() => router.push(`/users/${user.id}`)}
+              onPress={() => router.navigate(`/users/${user.id}`)}
               style={styles.favorite}
             >
               <Avatar user={user} size={AVATAR_SIZE} />

@@ -27,7 +27,7 @@ export function HighlightCard({ highlight, now }: HighlightCardProps): ReactElem
     <Card variant="highlighted">
       <Pressable
         accessibilityLabel={[t('home.needsYou'), job.title, timeUntilStart, summary].join(', ')}
-        onPress={() => router.push(`/jobs/${job.id}`)}
+        onPress={() => router.navigate(`/jobs/${job.id}`)}
       >
         <Column>
           <Row justify="space-between" wrap>
@@ -50,7 +50,7 @@ export function HighlightCard({ highlight, now }: HighlightCardProps): ReactElem
       <Button
         size="small"
         label={t('jobs.chooseCover')}
-        onPress={() => router.push(`/jobs/${job.id}/applicants`)}
+        onPress={() => router.navigate(`/jobs/${job.id}/applicants`)}
       />
     </Card>
   );

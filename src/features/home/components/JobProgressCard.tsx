@@ -31,7 +31,7 @@ export function JobProgressCard({ item, now }: { item: ScheduleItem; now: Date }
   return (
     <Card
       accessibilityLabel={[job.title, details, t(`home.steps.${step}`)].join(', ')}
-      onPress={() => router.push(getScheduleItemHref(item))}
+      onPress={() => router.navigate(getScheduleItemHref(item))}
     >
       <Row gap="sm">
         <Column gap="none" flex>

@@ -39,7 +39,7 @@ export function PostJobPrompt({ isFirstJob }: { isFirstJob: boolean }): ReactEle
       <Button
         size="small"
         label={t('home.prompt.action')}
-        onPress={() => router.push('/jobs/new')}
+        onPress={() => router.navigate('/jobs/new')}
       />
     </Card>
   );

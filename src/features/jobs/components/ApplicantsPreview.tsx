@@ -38,7 +38,7 @@ export function ApplicantsPreview({
   const isOpen = job.status === 'open';
 
   function openApplicants(): void {
-    router.push(`/jobs/${job.id}/applicants`);
+    router.navigate(`/jobs/${job.id}/applicants`);
   }
 
   function renderContent(): ReactElement {

@@ -21,7 +21,7 @@ export function BookerCard({ booker }: { booker: UserSummary }): ReactElement {
   return (
     <Card
       accessibilityLabel={t('jobs.bookerLabel', { name: booker.displayName })}
-      onPress={booker.deleted ? undefined : () => router.push(`/users/${booker.id}`)}
+      onPress={booker.deleted ? undefined : () => router.navigate(`/users/${booker.id}`)}
     >
       <UserRow
         user={booker}

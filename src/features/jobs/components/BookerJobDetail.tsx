@@ -41,10 +41,10 @@ export function BookerJobDetail({ job, onRefresh }: BookerJobDetailProps): React
 
   const duplicateAction = {
     label: t('jobs.duplicate'),
-    onPress: () => router.push({ pathname: '/jobs/new', params: { duplicateJobId: job.id } }),
+    onPress: () => router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: job.id } }),
   };
   const hiringAction = applicants.some((applicant) => applicant.allowedActions.includes('offer'))
-    ? { label: t('jobs.chooseCover'), onPress: () => router.push(`/jobs/${job.id}/applicants`) }
+    ? { label: t('jobs.chooseCover'), onPress: () => router.navigate(`/jobs/${job.id}/applicants`) }
     : allowedActions.includes('share') && {
         label: t('jobs.sharePrompt'),
         onPress: () => shareJob(job),
@@ -71,7 +71,7 @@ export function BookerJobDetail({ job, onRefresh }: BookerJobDetailProps): React
             <ActionTile
               icon={Pencil}
               label={t('jobs.edit')}
-              onPress={() => router.push(`/jobs/${job.id}/edit`)}
+              onPress={() => router.navigate(`/jobs/${job.id}/edit`)}
             />
           )}
           {primaryAction !== duplicateAction && <ActionTile icon={Repeat} {...duplicateAction} />}

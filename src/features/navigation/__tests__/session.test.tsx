@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '@/lib/signOut';
 import { startSession } from '@/stores/sessionStore';
@@ -79,4 +79,15 @@ describe('on a shared phone', () => {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
     expect(screen.queryByRole('tab', { name: 'Earned' })).not.toBeOnTheScreen();
   });
+});
+
+test('a double tap opens a screen once', async () => {
+  await renderApp({ account: await createPerformer(), path: '/profile' });
+  const row = await screen.findByRole('button', { name: 'About' });
+  fireEvent.press(row);
+  fireEvent.press(row);
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
 });

@@ -38,6 +38,6 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
   return (target) => {
     markRead.mutate(target.notificationId);
-    router.push(getNotificationHref(target));
+    router.navigate(getNotificationHref(target));
   };
 }

@@ -29,7 +29,7 @@ export function OfferDetails({ offer, distanceKm }: OfferDetailsProps): ReactEle
       <ListRow
         icon={actKindVisuals[job.actKind].icon}
         label={job.title}
-        onPress={() => router.push(`/jobs/${job.id}`)}
+        onPress={() => router.navigate(`/jobs/${job.id}`)}
       />
       <ListRow
         icon={Calendar}

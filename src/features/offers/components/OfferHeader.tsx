@@ -37,7 +37,7 @@ export function OfferHeader({
       <Pressable
         accessibilityLabel={counterparty.displayName}
         disabled={counterparty.deleted}
-        onPress={() => router.push(`/users/${counterparty.id}`)}
+        onPress={() => router.navigate(`/users/${counterparty.id}`)}
       >
         <Avatar user={counterparty} size={64} />
       </Pressable>

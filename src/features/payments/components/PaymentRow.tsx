@@ -27,7 +27,7 @@ export function PaymentRow({ payment, isFirst, isLast }: PaymentRowProps): React
       {!isFirst && <Divider />}
       <Pressable
         accessibilityLabel={joinDetails([payment.venueName, amount, badge.label, description])}
-        onPress={() => router.push(`/payments/${payment.id}`)}
+        onPress={() => router.navigate(`/payments/${payment.id}`)}
         style={styles.row}
       >
         <Column gap="none" flex>

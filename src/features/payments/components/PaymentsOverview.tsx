@@ -52,7 +52,7 @@ export function PaymentsOverview({ direction, payments }: PaymentsOverviewProps)
                 ? t('payments.payoutAccount.lastFour', { lastFour })
                 : t('payments.payoutAccount.missing')
             }
-            onPress={() => router.push('/payments/payout-account')}
+            onPress={() => router.navigate('/payments/payout-account')}
           />
         </RowGroup>
       )}

@@ -14,7 +14,7 @@ export function ReceiptAction({ payment }: { payment: Payment }): ReactElement {
     return (
       <Button
         label={t('payments.payoutAccount.add')}
-        onPress={() => router.push('/payments/payout-account')}
+        onPress={() => router.navigate('/payments/payout-account')}
       />
     );
   }
@@ -25,7 +25,7 @@ export function ReceiptAction({ payment }: { payment: Payment }): ReactElement {
       variant="secondary"
       label={t(hasBooking ? 'payments.receipt.viewBooking' : 'payments.receipt.viewJob')}
       onPress={() =>
-        router.push(hasBooking ? `/bookings/${payment.bookingId}` : `/jobs/${payment.jobId}`)
+        router.navigate(hasBooking ? `/bookings/${payment.bookingId}` : `/jobs/${payment.jobId}`)
       }
     />
   );

@@ -141,7 +141,7 @@ describe('the upgrade prompt', () => {
     await pressButton('Close');
     await screen.findByText('All quiet');
 
-    act(() => router.push('/plan'));
+    act(() => router.navigate('/plan'));
     await pressButton('Upgrade to Pro');
 
     await screen.findByText("You're on Pro.");

@@ -49,7 +49,7 @@ export function useDuplicateJobForm(sourceJob: Job, performerId?: string): JobFo
       showToast({ message: t('posting.published') });
       router.replace(`/jobs/${id}`);
       if (hasRecipient)
-        router.push({ pathname: `/jobs/${id}/applicants`, params: { performerId } });
+        router.navigate({ pathname: `/jobs/${id}/applicants`, params: { performerId } });
     },
   });
 }

@@ -40,59 +40,59 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
           icon={Wallet}
           label={t('profile.menu.payments')}
           value={heldAmount && t('profile.menu.held', { amount: heldAmount })}
-          onPress={() => router.push('/payments')}
+          onPress={() => router.navigate('/payments')}
         />
         <ListRow
           icon={Sparkles}
           label={t('profile.menu.plan')}
           value={t(`profile.plans.${user.plan}`)}
-          onPress={() => router.push('/plan')}
+          onPress={() => router.navigate('/plan')}
         />
         <ListRow
           icon={MapPin}
           label={t('settings.homeArea.title')}
           value={homeArea}
-          onPress={() => router.push('/settings/home-area')}
+          onPress={() => router.navigate('/settings/home-area')}
         />
         {isPerformer ? (
           <ListRow
             icon={CalendarX}
             label={t('profile.menu.daysOff')}
-            onPress={() => router.push('/unavailable-dates')}
+            onPress={() => router.navigate('/unavailable-dates')}
           />
         ) : (
           <ListRow
             icon={Building}
             label={t('profile.menu.venues')}
-            onPress={() => router.push('/venues')}
+            onPress={() => router.navigate('/venues')}
           />
         )}
         <ListRow
           icon={Heart}
           label={t('profile.menu.favorites')}
-          onPress={() => router.push('/favorites')}
+          onPress={() => router.navigate('/favorites')}
         />
       </RowGroup>
       <RowGroup>
         <ListRow
           icon={Bell}
           label={t('settings.notifications.title')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
         <ListRow
           icon={Ban}
           label={t('moderation.listTitle')}
-          onPress={() => router.push('/settings/blocks')}
+          onPress={() => router.navigate('/settings/blocks')}
         />
         <ListRow
           icon={Shield}
           label={t('settings.account.title')}
-          onPress={() => router.push('/settings/account')}
+          onPress={() => router.navigate('/settings/account')}
         />
         <ListRow
           icon={Info}
           label={t('settings.about.title')}
-          onPress={() => router.push('/settings/about')}
+          onPress={() => router.navigate('/settings/about')}
         />
       </RowGroup>
     </>

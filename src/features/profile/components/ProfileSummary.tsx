@@ -16,7 +16,7 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
       <Column flex>
         <Pressable
           accessibilityLabel={t('profile.viewPublic', { name: user.displayName })}
-          onPress={() => router.push(`/users/${user.id}`)}
+          onPress={() => router.navigate(`/users/${user.id}`)}
         >
           <Row>
             <Avatar user={user} size={72} />
@@ -37,7 +37,7 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
       <IconButton
         icon={Pencil}
         accessibilityLabel={t('profile.edit')}
-        onPress={() => router.push('/settings/profile')}
+        onPress={() => router.navigate('/settings/profile')}
       />
     </Row>
   );

@@ -33,7 +33,7 @@ export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElemen
       detail={getDetail()}
       badge={<ScheduleBadge status={status} />}
       badgeLabel={t(`schedule.statuses.${status}`)}
-      onPress={() => router.push(getScheduleItemHref(item))}
+      onPress={() => router.navigate(getScheduleItemHref(item))}
     />
   );
 }

@@ -43,7 +43,7 @@ export function DeletionEffects({ preview }: { preview: DeletionPreview }): Reac
         <Button
           size="small"
           label={t('settings.deletion.addPayoutDetails')}
-          onPress={() => router.push('/payments/payout-account')}
+          onPress={() => router.navigate('/payments/payout-account')}
         />
       )}
 

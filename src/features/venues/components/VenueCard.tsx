@@ -21,7 +21,7 @@ export function VenueCard({ venue }: { venue: Venue }): ReactElement {
   return (
     <Card
       accessibilityLabel={`${venue.name}, ${address}`}
-      onPress={() => router.push(`/venues/${venue.id}`)}
+      onPress={() => router.navigate(`/venues/${venue.id}`)}
     >
       <Row>
         <IconTile icon={MapPin} />
