@@ -28,7 +28,7 @@ export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): R
   const isUnavailable = group === 'applied' && job.allowedActions.includes('offer') && !canOffer;
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <IconButton
         icon={MessageCircle}
         accessibilityLabel={t('applicants.message', { name })}

@@ -21,7 +21,7 @@ export function DateRangeFields({ value, today, onChange }: DateRangeFieldsProps
   }
 
   return (
-    <Row align="flex-start" gap="sm">
+    <Row align="flex-start" gap="sm" wrap>
       <DateField
         label={t('feed.filters.dateFrom')}
         placeholder={t('feed.datePresets.today')}

@@ -7,6 +7,7 @@ import { UserRow } from '@/components/UserRow';
 import { Card, Icon } from '@/components/ui';
 import type { UserSummary } from '@/types/api';
 import { joinDetails } from '@/utils/text';
+import { describeRating } from '@/utils/ratings';
 
 export function BookerCard({ booker }: { booker: UserSummary }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,11 @@ export function BookerCard({ booker }: { booker: UserSummary }): ReactElement {
 
   return (
     <Card
-      accessibilityLabel={t('jobs.bookerLabel', { name: booker.displayName })}
+      accessibilityLabel={joinDetails([
+        t('jobs.bookerLabel', { name: booker.displayName }),
+        describeRating(booker),
+        detail,
+      ])}
       onPress={booker.deleted ? undefined : () => router.navigate(`/users/${booker.id}`)}
     >
       <UserRow

@@ -26,7 +26,7 @@ export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterPro
 
   if (messageAction && allowedActions.includes('withdraw')) {
     return (
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <Button variant="secondary" label={t('jobs.withdraw.action')} onPress={onWithdraw} />
         <Button icon={MessageCircle} {...messageAction} flex />
       </Row>
@@ -39,7 +39,7 @@ export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterPro
     : (getEngagementAction(job) ?? findWorkAction);
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {messageAction && <Button variant="secondary" {...messageAction} />}
       <Button {...primaryAction} flex />
     </Row>

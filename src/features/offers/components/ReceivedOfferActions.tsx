@@ -45,7 +45,7 @@ export function ReceivedOfferActions({
   return (
     <>
       {offer.paymentStatus !== 'held' && <Notice>{t('offers.performer.unpaid', { name })}</Notice>}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         {offer.allowedActions.includes('decline') && (
           <Button
             label={t('offers.performer.decline')}

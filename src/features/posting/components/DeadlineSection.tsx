@@ -35,7 +35,7 @@ export function DeadlineSection(): ReactElement {
         }
       />
       <Field hint={t('posting.deadlineHint')} error={error}>
-        <Row align="flex-start" gap="sm">
+        <Row align="flex-start" gap="sm" wrap>
           <DateField
             {...date}
             label={t('posting.deadlineDate')}

@@ -56,7 +56,7 @@ export function ScheduleSection({ sourceDate }: { sourceDate?: string }): ReactE
         value={date.value}
         onChange={date.onChange}
       />
-      <Row align="flex-start" gap="sm">
+      <Row align="flex-start" gap="sm" wrap>
         <TimeField
           {...startTime}
           label={t('posting.startTime')}
