@@ -4,7 +4,7 @@ import { t } from '@/lib/i18n';
 
 import type { Instant } from './dates';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 

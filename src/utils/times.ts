@@ -18,24 +18,25 @@ export function formatTime(time: string): string {
   return uses24HourClock() ? time : dayjs(parseLocalTime(time)).format('h:mma');
 }
 
-function formatTimeRange(startTime: string, endTime: string): string {
-  return `${formatTime(startTime)}–${formatTime(endTime)}`;
-}
-
 /** Formats the time of `instant` in the device's zone. */
 export function formatInstantTime(instant: Instant): string {
   return formatTime(toLocalTime(instant));
 }
 
 /** Returns the venue's zone, such as "CDT", if its clock differs from the device's at the start. */
-export function getZoneLabel(job: JobZone): string | null {
+function getZoneLabel(job: JobZone): string | null {
   const deviceOffsetMinutes = -new Date(job.startsAt).getTimezoneOffset();
   return deviceOffsetMinutes === job.utcOffsetMinutes ? null : job.timeZoneLabel;
 }
 
+/** "19:00", or "19:00 CDT" on a device in another zone. */
+export function formatVenueTime(time: string, job: JobZone): string {
+  return [formatTime(time), getZoneLabel(job)].filter(Boolean).join(' ');
+}
+
 /** "19:00–22:00", or "19:00–22:00 CDT" on a device in another zone. */
 export function formatJobTimes(job: JobTimes): string {
-  return [formatTimeRange(job.startTime, job.endTime), getZoneLabel(job)].filter(Boolean).join(' ');
+  return `${formatTime(job.startTime)}–${formatVenueTime(job.endTime, job)}`;
 }
 
 /** "Today 21:00–01:00" */

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { VenuesScreen } from '@/features/venues/VenuesScreen';
-
-export default function VenuesRoute(): ReactElement {
-  return <VenuesScreen />;
-}
+export { VenuesScreen as default } from '@/features/venues/VenuesScreen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { VenueFormScreen } from '@/features/venues/VenueFormScreen';
-
-export default function NewVenueRoute(): ReactElement {
-  return <VenueFormScreen />;
-}
+export { VenueFormScreen as default } from '@/features/venues/VenueFormScreen';

@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n';
 import { formatTime } from '@/utils/times';
 
 import { getCounterparty, type BookingParties } from './counterparty';
-import { formatVenueAddress } from './venueAddress';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 /**
  * The event holds only fields that are locked once a job is booked, so it needs no updates. Access

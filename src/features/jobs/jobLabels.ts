@@ -6,7 +6,7 @@ import { getActKindLabel, getSkillLabel } from '@/utils/acts';
 import { formatShortDay, toLocalDate } from '@/utils/dates';
 import { formatMoney, getMinorUnitFactor } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
-import { formatJobSchedule, formatTime, getZoneLabel } from '@/utils/times';
+import { formatJobSchedule, formatVenueTime } from '@/utils/times';
 
 /** Names the most specific of `skill` and `actKind`. */
 export function getActLabel(actKind: ActKind, skill?: Skill | null): string {
@@ -36,11 +36,6 @@ export function hasApplicationDeadline(job: JobSummary): boolean {
 /** "17:00" today, otherwise "Sat 19 Jun 17:00", in the venue's zone. */
 export function formatApplicationDeadline(job: Job, now: Date): string {
   const date = job.applicationDeadlineDate;
-  return [
-    date !== toLocalDate(now) && formatShortDay(date, now),
-    formatTime(job.applicationDeadlineTime),
-    getZoneLabel(job),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const time = formatVenueTime(job.applicationDeadlineTime, job);
+  return date === toLocalDate(now) ? time : `${formatShortDay(date, now)} ${time}`;
 }

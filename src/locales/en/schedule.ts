@@ -30,15 +30,9 @@ export const schedule = {
   arrival: 'arrive {{time}}',
   legend: { closed: 'Past', unavailable: 'Day off' },
   emptyDay: 'Nothing on this day.',
-  empty: {
-    title: 'Nothing in the diary',
-    performer: {
-      message: 'Jobs you apply for and bookings you accept will appear here.',
-      action: 'Find work',
-    },
-    booker: {
-      message: 'Jobs you post and the cover you book will appear here.',
-      action: 'Post a job',
-    },
+  emptyTitle: 'Nothing in the diary',
+  emptyMessage: {
+    performer: 'Jobs you apply for and bookings you accept will appear here.',
+    booker: 'Jobs you post and the cover you book will appear here.',
   },
 };

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, showToast } from '@/components/ui';
-import { useApiMutation } from '@/hooks/useApiMutation';
+import { Button, ConfirmSheet } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { invalidateJobQueries } from '@/lib/queryClient';
 import { declineApplication, declineCandidate } from '@/services/applicants';
 import { getFirstName } from '@/utils/text';
 
 import type { Applicant } from '../applicantList';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 interface DeclineButtonProps {
   jobId: string;
@@ -22,16 +21,13 @@ export function DeclineButton({ jobId, applicant }: DeclineButtonProps): ReactEl
   const activeApplication = candidate ? undefined : applicant.application;
   const name = getFirstName(performer.displayName);
 
-  const decline = useApiMutation({
+  const decline = useTransitionMutation({
     mutationFn: () =>
       activeApplication
         ? declineApplication(activeApplication.id)
         : declineCandidate(jobId, performer.id),
-    onSuccess: async () => {
-      await invalidateJobQueries();
-      sheet.close();
-      showToast({ message: t('applicants.decline.done', { name }) });
-    },
+    successMessage: t('applicants.decline.done', { name }),
+    onSuccess: sheet.close,
   });
 
   return (

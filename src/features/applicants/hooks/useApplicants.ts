@@ -1,6 +1,6 @@
-import { useMemo, type ComponentProps } from 'react';
+import { useMemo } from 'react';
 
-import type { PagedList } from '@/components/ui';
+import type { PagedQueryState } from '@/components/ui/queryState';
 import { queryKeys } from '@/constants/queryKeys';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listApplications, listCandidates } from '@/services/applicants';
@@ -8,7 +8,7 @@ import { listApplications, listCandidates } from '@/services/applicants';
 import { mergeApplicants, type Applicant } from '../applicantList';
 
 interface ApplicantsResult {
-  query: ComponentProps<typeof PagedList>['query'];
+  query: PagedQueryState;
   applicants: Applicant[];
   /** Whether both lists were fetched after mounting, rather than restored from the cache. */
   isFresh: boolean;

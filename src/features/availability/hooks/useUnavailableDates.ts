@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries, queryClient } from '@/lib/queryClient';
 import {
   addUnavailableDate,
   listUnavailableDates,
@@ -26,7 +26,7 @@ function updateCachedDates({ dates, isUnavailable }: AvailabilityChange): void {
 
 /** Only the last pending write refetches: an earlier response would undo the later optimistic updates. */
 function refetchAfterLastWrite(): void {
-  if (queryClient.isMutating() === 1) void queryClient.invalidateQueries({ queryKey });
+  if (queryClient.isMutating() === 1) void invalidateQueries(queryKey);
 }
 
 export function useUnavailableDates(): UseQueryResult<string[]> {

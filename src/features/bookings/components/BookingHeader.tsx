@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/useNow';
 import type { Booking } from '@/types/api';
 import { addDays, formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { formatTimeUntil } from '@/utils/durations';
-import { formatTime, getZoneLabel } from '@/utils/times';
+import { formatVenueTime } from '@/utils/times';
 
 import { getBookingScheduleStatus } from '../bookingStatus';
 
@@ -18,10 +18,6 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
   const { arrivalTime } = job;
   // For a start after midnight, the arrival may be on the evening before.
   const arrivalDate = arrivalTime && arrivalTime > job.startTime ? addDays(job.date, -1) : job.date;
-
-  function formatVenueTime(time: string): string {
-    return [formatTime(time), getZoneLabel(job)].filter(Boolean).join(' ');
-  }
 
   function getStartCaption(): string {
     if (booking.status !== 'confirmed' || now >= new Date(job.endsAt))
@@ -46,19 +42,19 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
             ? [
                 {
                   label: t('bookings.times.arrival'),
-                  value: formatVenueTime(arrivalTime),
+                  value: formatVenueTime(arrivalTime, job),
                   caption: formatShortDate(arrivalDate),
                 },
               ]
             : []),
           {
             label: t('bookings.times.start'),
-            value: formatVenueTime(job.startTime),
+            value: formatVenueTime(job.startTime, job),
             caption: getStartCaption(),
           },
           {
             label: t('bookings.times.end'),
-            value: formatVenueTime(job.endTime),
+            value: formatVenueTime(job.endTime, job),
             caption: job.endsNextDay ? t('bookings.times.nextDay') : t('bookings.times.sameDay'),
           },
         ]}

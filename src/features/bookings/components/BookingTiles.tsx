@@ -12,7 +12,7 @@ import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Booking } from '@/types/api';
 
 import { useCalendarEvent } from '../hooks/useCalendarEvent';
-import { buildDirectionsUrl } from '../venueAddress';
+import { buildDirectionsUrl } from '@/utils/venueAddress';
 
 function openExternalUrl(url: string, failureMessage: string): void {
   Linking.openURL(url).catch(() => showToast({ message: failureMessage, tone: 'warning' }));

@@ -9,7 +9,7 @@ import { formatMoney } from '@/utils/money';
 import { getFirstName } from '@/utils/text';
 
 import { getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from '../hooks/useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { ReplacementPicker } from './ReplacementPicker';
 
 export function CancelBookingSheet({
@@ -18,7 +18,7 @@ export function CancelBookingSheet({
 }: SheetControlProps & { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const [replacement, setReplacement] = useState<UserSummary | null>(null);
-  const cancellation = useBookingMutation({
+  const cancellation = useTransitionMutation({
     mutationFn: () => cancelBooking(booking.id, { suggestedPerformerId: replacement?.id }),
     successMessage: t('bookings.cancel.done'),
     onSuccess: sheetProps.onClose,

@@ -8,7 +8,7 @@ import type { Booking } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 
 import { getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from '../hooks/useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 const requestsByAction = { concede: concedeDispute, withdraw: withdrawDispute };
 
@@ -21,7 +21,7 @@ interface CloseDisputeButtonProps {
 export function CloseDisputeButton({ booking, action }: CloseDisputeButtonProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const mutation = useBookingMutation({
+  const mutation = useTransitionMutation({
     mutationFn: () => requestsByAction[action](booking.id),
     successMessage: t(`bookings.dispute.${action}.done`),
     onSuccess: sheet.close,

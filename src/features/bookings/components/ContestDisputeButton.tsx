@@ -10,7 +10,7 @@ import { contestDispute } from '@/services/bookings';
 import type { Booking, ContestDisputeRequest } from '@/types/api';
 
 import { getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from '../hooks/useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { contestDisputeSchema } from '../schemas';
 
 export function ContestDisputeButton({ booking }: { booking: Booking }): ReactElement {
@@ -20,7 +20,7 @@ export function ContestDisputeButton({ booking }: { booking: Booking }): ReactEl
     resolver: standardSchemaResolver(contestDisputeSchema),
     defaultValues: { response: '' },
   });
-  const mutation = useBookingMutation({
+  const mutation = useTransitionMutation({
     mutationFn: (request: ContestDisputeRequest) => contestDispute(booking.id, request),
     successMessage: t('bookings.dispute.contest.done'),
     onSuccess: sheet.close,

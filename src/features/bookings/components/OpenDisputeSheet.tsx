@@ -17,7 +17,7 @@ import { disputeReasonValues, type Booking, type OpenDisputeRequest } from '@/ty
 import { formatMoney } from '@/utils/money';
 
 import { getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from '../hooks/useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { openDisputeSchema } from '../schemas';
 
 export function OpenDisputeSheet({
@@ -29,7 +29,7 @@ export function OpenDisputeSheet({
     resolver: standardSchemaResolver(openDisputeSchema),
     defaultValues: { description: '' },
   });
-  const mutation = useBookingMutation({
+  const mutation = useTransitionMutation({
     mutationFn: (request: OpenDisputeRequest) => openDispute(booking.id, request),
     successMessage: t('bookings.dispute.open.done'),
     onSuccess: sheetProps.onClose,

@@ -20,7 +20,7 @@ import { createRating } from '@/services/bookings';
 import type { Booking } from '@/types/api';
 
 import { getCounterparty, getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from '../hooks/useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5] as const;
 
@@ -35,7 +35,7 @@ export function RatingSheet({
   const [selectedCount, setSelectedCount] = useState<StarCount | null>(null);
   const name = getCounterpartyName(booking);
   const title = t('bookings.actions.rate', { name });
-  const rating = useBookingMutation({
+  const rating = useTransitionMutation({
     mutationFn: (stars: StarCount) => createRating(booking.id, { id, stars }),
     successMessage: t('bookings.rating.done', { name }),
     onSuccess: sheetProps.onClose,

@@ -11,13 +11,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui';
-import { openFeed } from '@/features/schedule/openFeed';
+import { openFeed } from '@/utils/navigation';
 import { markEnRoute } from '@/services/bookings';
 import type { Booking } from '@/types/api';
 
 import type { BookingActionName } from '../bookingActions';
 import { getCounterpartyName } from '../counterparty';
-import { useBookingMutation } from './useBookingMutation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 export type BookingSheetName = 'menu' | 'cancelBooking' | 'cancelJob' | 'openDispute' | 'rate';
 
@@ -31,7 +31,7 @@ export function useBookingActions(
   const { t } = useTranslation();
   const { jobId, performerId } = booking;
   const name = getCounterpartyName(booking);
-  const enRoute = useBookingMutation({
+  const enRoute = useTransitionMutation({
     mutationFn: () => markEnRoute(booking.id),
     successMessage: t('bookings.enRoute.sent', { name }),
   });

@@ -11,7 +11,7 @@ import type { Thread } from '@/types/api';
 import { formatRelativeDay } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
-import { formatTime, getZoneLabel } from '@/utils/times';
+import { formatVenueTime } from '@/utils/times';
 
 import { getThreadStatus } from '../threadStatus';
 
@@ -30,11 +30,8 @@ export function PinnedJob({ thread }: { thread: Thread }): ReactElement {
     status === 'filled'
       ? { label: t('chat.filled') }
       : { label: t(`schedule.statuses.${status}`), tone: scheduleStatusVisuals[status].tone };
-  const start = [formatRelativeDay(job.date, now), formatTime(job.startTime), getZoneLabel(job)];
-  const detail = joinDetails([
-    start.filter(Boolean).join(' '),
-    formatMoney(feeMinor, job.currency),
-  ]);
+  const start = `${formatRelativeDay(job.date, now)} ${formatVenueTime(job.startTime, job)}`;
+  const detail = joinDetails([start, formatMoney(feeMinor, job.currency)]);
 
   return (
     <Card

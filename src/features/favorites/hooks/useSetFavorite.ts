@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import { addFavorite, removeFavorite } from '@/services/favorites';
 
 interface FavoriteChange {
@@ -26,9 +26,7 @@ export function useSetFavorite(): ApiMutation<void, FavoriteChange> {
     mutationFn: ({ userId, isFavorite }) =>
       isFavorite ? addFavorite(userId) : removeFavorite(userId),
     onSuccess: async (_, { userId, isFavorite }) => {
-      await Promise.all(
-        FAVORITE_DEPENDENT_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-      );
+      await invalidateQueries(...FAVORITE_DEPENDENT_KEYS);
       const undo = {
         label: t('favorites.undo'),
         onPress: () => mutation.mutate({ userId, isFavorite: true }),

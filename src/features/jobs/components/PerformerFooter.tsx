@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
 
 import { getEngagementAction } from '../engagementAction';
+import { openFeed } from '@/utils/navigation';
 
 interface PerformerFooterProps {
   job: Job;
@@ -33,7 +33,7 @@ export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterPro
     );
   }
 
-  const findWorkAction = { label: t('jobs.findWork'), onPress: () => router.dismissTo('/') };
+  const findWorkAction = { label: t('jobs.findWork'), onPress: openFeed };
   const primaryAction = allowedActions.includes('apply')
     ? { label: t('jobs.apply.action'), onPress: onApply }
     : (getEngagementAction(job) ?? findWorkAction);

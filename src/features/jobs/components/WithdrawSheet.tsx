@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, type SheetControlProps } from '@/components/ui';
 
-import { useWithdrawApplication } from '../hooks/useWithdrawApplication';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
+import { withdrawApplication } from '@/services/jobs';
 
 interface WithdrawSheetProps extends SheetControlProps {
   applicationId: string;
@@ -16,7 +17,11 @@ export function WithdrawSheet({
   ...sheetProps
 }: WithdrawSheetProps): ReactElement {
   const { t } = useTranslation();
-  const withdraw = useWithdrawApplication(sheetProps.onClose);
+  const withdraw = useTransitionMutation({
+    mutationFn: withdrawApplication,
+    successMessage: t('jobs.withdraw.done'),
+    onSuccess: sheetProps.onClose,
+  });
   return (
     <ConfirmSheet
       {...sheetProps}

@@ -23,6 +23,7 @@ import { useOfferForm } from '../hooks/useOfferForm';
 import { EXPIRY_MINUTE_OPTIONS } from '../offerSchema';
 import { HoldSummary } from './HoldSummary';
 import { OfferQueuePicker } from './OfferQueuePicker';
+import { MINUTE_MS } from '@/utils/durations';
 
 interface OfferSheetProps {
   job: Job;
@@ -31,8 +32,6 @@ interface OfferSheetProps {
   queueCandidates: readonly UserSummary[];
   onClose: () => void;
 }
-
-const MINUTE_MS = 60_000;
 
 /** Open while mounted. Each mount creates at most one offer. */
 export function OfferSheet({

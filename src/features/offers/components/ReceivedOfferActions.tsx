@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, Notice, Row, showToast } from '@/components/ui';
-import { openFeed } from '@/features/schedule/openFeed';
+import { openFeed } from '@/utils/navigation';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Offer } from '@/types/api';
 import { getFirstName } from '@/utils/text';

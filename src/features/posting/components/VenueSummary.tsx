@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, Text } from '@/components/ui';
-import { formatAddress } from '@/features/venues/formatAddress';
 import type { Venue } from '@/types/api';
 import { joinDetails } from '@/utils/text';
 
 import type { JobFormValues } from '../jobSchema';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 interface VenueSummaryProps {
   savedVenue: Venue;
@@ -28,7 +28,10 @@ export function VenueSummary({ savedVenue, onEdit }: VenueSummaryProps): ReactEl
   return (
     <Row>
       <Text variant="caption" flex>
-        {joinDetails([formatAddress(address, town?.name ?? savedVenue.town), getPrefillLabel()])}
+        {joinDetails([
+          formatVenueAddress({ address, town: town?.name ?? savedVenue.town }),
+          getPrefillLabel(),
+        ])}
       </Text>
       <Button
         variant="link"

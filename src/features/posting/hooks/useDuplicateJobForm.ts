@@ -7,7 +7,7 @@ import { queryKeys } from '@/constants/queryKeys';
 import { useVenues } from '@/features/venues/hooks/useVenues';
 import { createId } from '@/lib/createId';
 import { hasErrorCode } from '@/lib/errors';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import { listCandidates } from '@/services/applicants';
 import { addFavorite } from '@/services/favorites';
 import { createJob } from '@/services/jobs';
@@ -20,7 +20,7 @@ import { useJobForm, type JobForm } from './useJobForm';
 async function addOfferRecipient(performerId: string): Promise<void> {
   try {
     await addFavorite(performerId);
-    void queryClient.invalidateQueries({ queryKey: queryKeys.favorites });
+    void invalidateQueries(queryKeys.favorites);
   } catch (error) {
     // The Applicants screen explains why such a performer cannot receive the offer.
     if (!hasErrorCode(error, 'not_found', 'validation_failed')) throw error;

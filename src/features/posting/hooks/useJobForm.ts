@@ -6,17 +6,16 @@ import { cacheJob } from '@/features/jobs/hooks/useJob';
 import { invalidateVenueList, useCanSaveVenue } from '@/features/venues/hooks/useVenues';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { hasErrorCode } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import type { Job, JobRequest } from '@/types/api';
-import type { SubmittableForm } from '@/types/forms';
+import type { GuardedForm } from '@/types/forms';
 
 import { createJobSchema, type JobFormOutput, type JobFormValues } from '../jobSchema';
 import { resolveCurrency, toJobRequest } from '../jobValues';
 
-export interface JobForm extends SubmittableForm<JobFormValues, JobFormOutput> {
-  guard: LeaveGuard;
+export interface JobForm extends GuardedForm<JobFormValues, JobFormOutput> {
   hasVersionConflict: boolean;
 }
 

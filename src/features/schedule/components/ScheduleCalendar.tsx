@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { UnavailableDateSwitch } from '@/features/availability/components/Unavai
 import { useUnavailableDates } from '@/features/availability/hooks/useUnavailableDates';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
-import { formatDayHeading, toLocalDate } from '@/utils/dates';
+import { formatDayHeading, toLocalDate, toLocalMonth } from '@/utils/dates';
 
 import { useScheduleMonth } from '../hooks/useSchedule';
 import { buildMarkers, UNAVAILABLE_DATE_TONE } from '../scheduleItems';
@@ -22,7 +21,7 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
   const now = useNow();
   const today = toLocalDate(now);
   const [selectedDate = today, setSelectedDate] = useState<string>();
-  const month = dayjs(selectedDate).format('YYYY-MM');
+  const month = toLocalMonth(selectedDate);
   const isPerformer = useCurrentUser().roles.includes('performer');
   const query = useScheduleMonth(month);
   const unavailableDates = useUnavailableDates().data?.filter((date) => date.startsWith(month));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useActiveRole } from '@/hooks/useActiveRole';
 import { useScheduleList } from '../hooks/useSchedule';
 import { getScheduleGroup } from '../scheduleStatus';
 import { ScheduleCard } from './ScheduleCard';
+import { getFirstStepAction } from '@/utils/firstStepAction';
 
 export function ScheduleList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +26,9 @@ export function ScheduleList({ header }: { header: ReactNode }): ReactElement {
       emptyState={
         <EmptyState
           icon={CalendarDays}
-          title={t('schedule.empty.title')}
-          message={t(`schedule.empty.${role}.message`)}
-          action={{
-            label: t(`schedule.empty.${role}.action`),
-            onPress: () => router.navigate(role === 'booker' ? '/jobs/new' : '/'),
-          }}
+          title={t('schedule.emptyTitle')}
+          message={t(`schedule.emptyMessage.${role}`)}
+          action={getFirstStepAction(role)}
         />
       }
     />

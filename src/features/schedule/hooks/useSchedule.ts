@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 
 import { queryKeys } from '@/constants/queryKeys';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { listSchedule, listScheduleMonth } from '@/services/schedule';
 import type { ScheduleItem } from '@/types/api';
+import { toLocalMonth } from '@/utils/dates';
 
 export function useScheduleList(): PagedQuery<ScheduleItem> {
   return usePagedQuery({ queryKey: queryKeys.schedule.list, fetchPage: listSchedule });
@@ -20,5 +20,5 @@ export function useScheduleMonth(month: string): UseQueryResult<ScheduleItem[]> 
 }
 
 export function useCurrentMonth(): string {
-  return dayjs(useNow()).format('YYYY-MM');
+  return toLocalMonth(useNow());
 }

@@ -9,10 +9,10 @@ import { Card, Column, Divider, Icon, IconTile, Row, Text } from '@/components/u
 import type { Venue } from '@/types/api';
 import { joinDetails, splitLines } from '@/utils/text';
 
-import { formatAddress } from '../formatAddress';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 export function VenueCard({ venue }: { venue: Venue }): ReactElement {
-  const address = formatAddress(venue.address, venue.town);
+  const address = formatVenueAddress(venue);
   const notes = [
     { key: 'accessNotes', icon: DoorOpen, text: venue.accessNotes },
     { key: 'bring', icon: Backpack, text: venue.defaultBring },

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { createId } from '@/lib/createId';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { queryClient } from '@/lib/queryClient';
 import { createVenue, updateVenue } from '@/services/venues';
 import type { Venue } from '@/types/api';
-import type { SubmittableForm } from '@/types/forms';
+import type { GuardedForm } from '@/types/forms';
 import { goBack } from '@/utils/navigation';
 
 import {
@@ -25,12 +25,8 @@ import {
 } from '../venueSchema';
 import { invalidateVenueList } from './useVenues';
 
-interface VenueForm extends SubmittableForm<VenueFormValues, VenueFormOutput> {
-  guard: LeaveGuard;
-}
-
 /** Edits `savedVenue`, or creates a venue without one. */
-export function useVenueForm(savedVenue?: Venue): VenueForm {
+export function useVenueForm(savedVenue?: Venue): GuardedForm<VenueFormValues, VenueFormOutput> {
   const { t } = useTranslation();
   const [newVenueId] = useState(createId);
   const form = useForm<VenueFormValues, unknown, VenueFormOutput>({

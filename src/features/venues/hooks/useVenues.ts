@@ -6,7 +6,7 @@ import { queryKeys } from '@/constants/queryKeys';
 import { usePlan } from '@/features/plan/hooks/usePlan';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
-import { queryClient } from '@/lib/queryClient';
+import { invalidateQueries } from '@/lib/queryClient';
 import { deleteVenue, getVenue, listVenues } from '@/services/venues';
 import type { Venue } from '@/types/api';
 
@@ -25,11 +25,8 @@ export function useCanSaveVenue(): boolean {
   return !limit || planStatus?.plan === 'pro' || limit.usage < limit.freeLimit;
 }
 
-export async function invalidateVenueList(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.venues.list }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.plan }),
-  ]);
+export function invalidateVenueList(): Promise<void> {
+  return invalidateQueries(queryKeys.venues.list, queryKeys.plan);
 }
 
 export function useDeleteVenue(onDeleted: () => void): ApiMutation<void, string> {

@@ -1,21 +1,21 @@
 import { showToast } from '@/components/ui';
-import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { invalidateJobQueries } from '@/lib/queryClient';
 
-interface BookingMutationOptions<Variables> {
-  mutationFn: (variables: Variables) => Promise<void>;
+interface TransitionMutationOptions<Variables> {
+  mutationFn: (variables: Variables) => Promise<unknown>;
   successMessage: string;
   onSuccess?: () => void;
   /** Return true to suppress the error toast. */
   onError?: (error: Error) => boolean;
 }
 
-/** Runs a booking transition, and stays pending until the screen shows its result. */
-export function useBookingMutation<Variables = void>({
+/** Changes the state of an application or booking, and stays pending until the screen shows its result. */
+export function useTransitionMutation<Variables = void>({
   successMessage,
   onSuccess,
   ...options
-}: BookingMutationOptions<Variables>): ApiMutation<void, Variables> {
+}: TransitionMutationOptions<Variables>): ApiMutation<unknown, Variables> {
   return useApiMutation({
     ...options,
     onSuccess: async () => {
