@@ -8,6 +8,7 @@ import {
 } from '@test/fixtures';
 
 import { expect, test } from './support/test';
+import { restartOffline } from './support/offline';
 
 test('a performer cancels with a replacement, whom the booker offers the job from the notification', async ({
   openApp,
@@ -79,12 +80,8 @@ test('a booking that was never opened shows its address offline after a restart'
   };
   const { performer } = await createBooking({ venue });
   const page = await openApp(performer);
-  await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('Gate code 4471'));
 
-  // The page itself must still load, so only the API is cut off.
-  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
-  await page.reload();
+  await restartOffline(page, apiUrl, 'Gate code 4471');
   await page.getByRole('tab', { name: 'My stuff' }).click();
   await page.getByRole('button', { name: /Drums for a wedding band/ }).click();
 

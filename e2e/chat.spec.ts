@@ -4,6 +4,7 @@ import { createPaidOffer } from '@test/fixtures';
 import { createThread, listStoredTexts, sendMessages } from '@test/fixtures/chat';
 
 import { expect, test } from './support/test';
+import { restartOffline } from './support/offline';
 
 const PHOTO_PATH = 'assets/icon.png';
 
@@ -24,24 +25,6 @@ async function enableAirplaneMode(page: Page) {
   await expect(page.getByText('Application sent')).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText('Messages will send later.')).toBeVisible();
-}
-
-/**
- * Restarts an offline app and returns the function that reconnects it. A browser needs the network
- * to load the bundle, so routes keep the API unreachable in place of airplane mode.
- */
-async function restartOffline(page: Page, apiUrl: string) {
-  let isOffline = true;
-  const appUrl = page.url();
-  await page.waitForFunction(() => localStorage.queryCache?.includes('application_created'));
-  await page.goto('about:blank');
-  await page.route(`${apiUrl}/**`, (route) => (isOffline ? route.abort() : route.continue()));
-  await page.routeWebSocket('**/ws', (socket) =>
-    isOffline ? socket.close() : socket.connectToServer(),
-  );
-  await page.context().setOffline(false);
-  await page.goto(appUrl);
-  return () => void (isOffline = false);
 }
 
 test('a message sent in airplane mode shows as queued and is delivered on reconnect', async ({
@@ -71,7 +54,7 @@ test('queued messages survive a restart and appear once, in order, with the peer
   await sendText(page, 'B');
   await sendMessages(booker, threadId, 'C');
 
-  const reconnect = await restartOffline(page, apiUrl);
+  const reconnect = await restartOffline(page, apiUrl, 'application_created');
   await expect(page.getByText('Queued')).toHaveCount(2);
   reconnect();
 

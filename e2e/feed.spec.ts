@@ -8,6 +8,7 @@ import {
 } from '@test/fixtures';
 
 import { expect, test } from './support/test';
+import { restartOffline } from './support/offline';
 
 const EMPTY_MESSAGE = 'No open jobs nearby — widen your radius or go on standby.';
 const KM_PER_DEGREE_OF_LATITUDE = 111.2;
@@ -85,15 +86,8 @@ test('the cached feed is readable after a restart without a connection', async (
 }) => {
   const job = await createJob(await createBooker());
   const page = await openApp(await createPerformer());
-  await page.waitForFunction(
-    (jobId) => localStorage.getItem('queryCache')?.includes(jobId),
-    job.id,
-  );
 
-  // An installed app starts without a network, so only the API is cut off.
-  await page.route(`${apiUrl}/**`, (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
-  await page.reload();
+  await restartOffline(page, apiUrl, job.id);
 
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByRole('button', { name: job.title })).toBeVisible();

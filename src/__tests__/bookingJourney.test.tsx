@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setServerTime } from '@test/fixtures';
-import { fillField, pickDateTime, pressButton, renderApp } from '@test/jest';
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+  toggleCheckbox,
+} from '@test/jest';
 
 const JOURNEY_TIMEOUT_MS = 360_000;
 const PASSWORD = 'correct horse battery';
@@ -11,10 +19,6 @@ const performer = {
   email: 'priya.nair@example.com',
   choices: [/^I perform/, /^Musician/],
 };
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function chooseTown() {
   await fillField('Town', 'plymouth');
@@ -29,7 +33,7 @@ async function signUp({ name, email, choices }) {
   await fillField('Email', email);
   await fillField('Password', PASSWORD);
   await pressButton('Continue');
-  for (const choice of choices) await pressControl('checkbox', choice);
+  for (const choice of choices) await toggleCheckbox(choice);
   await pressButton('Continue');
   await chooseTown();
   await pressButton('Continue');
@@ -45,7 +49,7 @@ async function signIn({ email }) {
 
 async function leaveScreenAndSignOut() {
   while (!screen.queryByRole('tab', { name: 'Profile' })) await pressButton(/^(Back|Close)$/);
-  await pressControl('tab', 'Profile');
+  await selectTab('Profile');
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
 }
@@ -59,7 +63,7 @@ async function postJob() {
   await pickDateTime('Date', new Date(2037, 5, 13));
   await pickDateTime('Starts', new Date(2037, 5, 13, 20, 0));
   await pickDateTime('Ends', new Date(2037, 5, 13, 23, 0));
-  await pressControl('radio', 'Musician');
+  await selectOption('Musician');
   await fillField('Total fee', '220');
   await pressButton('Publish');
   await screen.findByText('Job published');

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { callApi, createPerformer, setServerTime } from '@test/fixtures';
-import { pressButton, renderApp } from '@test/jest';
+import { pressButton, renderApp, toggleCheckbox } from '@test/jest';
 import { getNativePicker } from '@test/jest/device';
-import { completeSignUp, fillCredentials, fillIdentity, toggleCheckbox } from '@test/jest/signUp';
+import { completeSignUp, fillCredentials, fillIdentity } from '@test/jest/signUp';
 
 test('creates an account from the four steps', async () => {
   const { device } = await renderApp({ path: '/sign-up' });

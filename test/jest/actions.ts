@@ -8,3 +8,15 @@ export async function pressButton(name: string | RegExp) {
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function toggleCheckbox(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function selectTab(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}

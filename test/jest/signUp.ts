@@ -1,11 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from './actions';
+import { fillField, pressButton, toggleCheckbox } from './actions';
 import { pickDateTime } from './device';
-
-export async function toggleCheckbox(name: string) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
 
 export async function fillIdentity(dob = new Date(1990, 3, 9)) {
   await fillField('Name', 'Sam Reed');

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceClock, callApi, createBooking } from '@test/fixtures';
-import { pressButton, renderApp } from '@test/jest';
+import { pressButton, renderApp, selectOption } from '@test/jest';
 
 async function createStartedBooking() {
   const fixture = await createBooking({ startOffsetHours: 3 });
@@ -30,7 +30,7 @@ test('the reason `other` needs a description', async () => {
   await renderApp({ account: booker, path });
 
   await pressButton('Report a problem');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Something else' }));
+  await selectOption('Something else');
   await pressButton('Send report');
 
   expect(await screen.findByText('Say what happened, so that they can reply.')).toBeOnTheScreen();

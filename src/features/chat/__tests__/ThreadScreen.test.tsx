@@ -6,7 +6,7 @@ import { queryClient } from '@/lib/queryClient';
 import type { Thread } from '@/types/api';
 import { callApi } from '@test/fixtures';
 import { createThread, listStoredTexts, sendMessages } from '@test/fixtures/chat';
-import { renderApp, setNetworkCondition } from '@test/jest';
+import { pressButton, renderApp, setNetworkCondition } from '@test/jest';
 import { renderThread, sendText, typeMessage } from '@test/jest/chat';
 
 async function getUnreadCount(account: { token: string }, path: string) {
@@ -73,8 +73,8 @@ test('replaces the composer with a notice after blocking the peer', async () => 
   await renderThread();
 
   fireEvent.press(screen.getByRole('button', { name: 'More options' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Block Ben' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+  await pressButton('Block Ben');
+  await pressButton('Block');
 
   expect(await screen.findByText(/send messages in this conversation/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
@@ -107,7 +107,7 @@ test('opens a thread offline whose messages arrived while the app was closed', a
   );
   setNetworkCondition('offline');
 
-  fireEvent.press(await screen.findByRole('button', { name: /See you there/ }));
+  await pressButton(/See you there/);
 
   expect(await screen.findByText('Use the side gate')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createBooker, createJob, createPerformer, upgradeToPro } from '@test/fixtures';
-import { fillField, pressButton, renderApp } from '@test/jest';
+import { fillField, pressButton, renderApp, toggleCheckbox } from '@test/jest';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
@@ -47,7 +47,7 @@ test('My acts hides jobs for other kinds of act', async () => {
 test('closing the filter sheet discards its changes', async () => {
   await renderApp({ account: await createPerformer() });
   await pressButton('Filters');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'DJ' }));
+  await toggleCheckbox('DJ');
 
   await pressButton('Close');
 

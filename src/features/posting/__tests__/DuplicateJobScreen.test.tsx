@@ -6,13 +6,13 @@ import {
   createJob,
   createPerformer,
 } from '@test/fixtures';
-import { pressButton, renderApp } from '@test/jest';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, renderApp, selectOption } from '@test/jest';
+import { screen } from '@testing-library/react-native';
 
 import type { Dashboard, Job } from '@/types/api';
 
 async function publishForTomorrow(buttonName = 'Publish') {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
+  await selectOption('Tomorrow');
   await pressButton(buttonName);
 }
 

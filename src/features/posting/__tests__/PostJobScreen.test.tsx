@@ -11,17 +11,14 @@ import {
   pressButton,
   reconnect,
   renderApp,
+  selectOption,
   setNetworkCondition,
 } from '@test/jest';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Dashboard } from '@/types/api';
 
 let booker: TestAccount;
-
-async function selectOption(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 async function fillRequiredFields() {
   await selectOption('Harbour Hall');

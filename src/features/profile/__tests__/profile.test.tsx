@@ -1,15 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { callApi, createBooker, createBooking, createPerformer } from '@test/fixtures';
-import { fillField, pressButton, renderApp } from '@test/jest';
-import { toggleCheckbox } from '@test/jest/signUp';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+  toggleCheckbox,
+} from '@test/jest';
 
 describe('the Profile tab', () => {
   test('switching to booker adds the role and shows the booker tabs', async () => {
     const account = await createPerformer();
     await renderApp({ account, path: '/profile' });
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Booker' }));
+    await selectTab('Booker');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
     expect(await callApi(account, 'GET', '/me')).toMatchObject({
@@ -21,7 +27,7 @@ describe('the Profile tab', () => {
     const account = await createBooker();
     await renderApp({ account, path: '/profile' });
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Performer' }));
+    await selectTab('Performer');
     await toggleCheckbox('DJ');
     await pressButton('Add performer role');
 
@@ -149,7 +155,7 @@ describe('moderation', () => {
     await openModerationMenu();
     await pressButton('Report Priya');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Scam or fraud' }));
+    await selectOption('Scam or fraud');
     await fillField('Details (optional)', 'Asked me to pay outside the app.');
     await pressButton('Send report');
 

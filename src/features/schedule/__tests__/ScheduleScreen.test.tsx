@@ -11,7 +11,7 @@ import {
   createPaidOffer,
   getServerTime,
 } from '@test/fixtures';
-import { pressButton, renderApp } from '@test/jest';
+import { pressButton, renderApp, selectTab } from '@test/jest';
 
 test('groups the list by status, with offers first', async () => {
   const { booker, performer, job } = await createJobWithApplicant({ startOffsetHours: 300 });
@@ -67,7 +67,7 @@ describe('calendar', () => {
       endsNextDay: true,
     });
     await renderApp({ account: performer, path: '/schedule' });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
+    await selectTab('Calendar');
     await pressButton('Next month');
     await screen.findAllByTestId('calendar-marker-success');
     return screen.getByTestId(`calendar-day-${date}`);

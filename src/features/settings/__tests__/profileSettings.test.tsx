@@ -3,8 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
 import { callApi, createPerformer } from '@test/fixtures';
-import { fillField, pressButton, renderApp, setNetworkCondition } from '@test/jest';
-import { toggleCheckbox } from '@test/jest/signUp';
+import { fillField, pressButton, renderApp, setNetworkCondition, toggleCheckbox } from '@test/jest';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
