@@ -13,8 +13,9 @@ async function listSeriousFindings(page, paths) {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical')
+      if (impact === 'serious' || impact === 'critical') {
         findings.push(`${path}: ${id}: ${nodes[0].html}`);
+      }
     }
   }
   return findings;

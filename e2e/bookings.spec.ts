@@ -7,8 +7,8 @@ import {
   DEFAULT_LOCATION,
 } from '@test/fixtures';
 
-import { expect, test } from './support/test';
 import { restartOffline } from './support/offline';
+import { expect, test } from './support/test';
 
 test('a performer cancels with a replacement, whom the booker offers the job from the notification', async ({
   openApp,

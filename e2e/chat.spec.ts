@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { createPaidOffer } from '@test/fixtures';
 import { createThread, listStoredTexts, sendMessages } from '@test/fixtures/chat';
 
-import { expect, test } from './support/test';
 import { restartOffline } from './support/offline';
+import { expect, test } from './support/test';
 
 const PHOTO_PATH = 'assets/icon.png';
 

@@ -1,3 +1,4 @@
+import type { Job } from '@/types/api';
 import {
   callApi,
   createApplication,
@@ -8,8 +9,6 @@ import {
   createPerformer,
   setServerTime,
 } from '@test/fixtures';
-
-import type { Job } from '@/types/api';
 
 import { expect, test } from './support/test';
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import {
   createBooker,
   createJob,
@@ -7,8 +8,8 @@ import {
   upgradeToPro,
 } from '@test/fixtures';
 
-import { expect, test } from './support/test';
 import { restartOffline } from './support/offline';
+import { expect, test } from './support/test';
 
 const EMPTY_MESSAGE = 'No open jobs nearby — widen your radius or go on standby.';
 const KM_PER_DEGREE_OF_LATITUDE = 111.2;

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { createBooker, createJob } from '@test/fixtures';
 
 import { expect, pickDateTime, test } from './support/test';

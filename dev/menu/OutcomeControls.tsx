@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ChipSelect, showToast } from '@/components/ui';
 import { useApiMutation } from '@/hooks/useApiMutation';
 
-import { useFakeBillingStore, type PurchaseOutcome } from '../fakes/billingService';
 import { setNextPaymentOutcome, type PaymentOutcome } from './devApi';
+import { useFakeBillingStore, type PurchaseOutcome } from '../fakes/billingService';
 
 const PAYMENT_OPTIONS: { label: string; value: PaymentOutcome }[] = [
   { label: 'Is accepted', value: 'succeed' },

@@ -19,8 +19,9 @@ export function TownResults({ searchText, onSelect }: TownResultsProps): ReactEl
 
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!towns) return <Skeleton height={sizes.button} radius={radii.card} />;
-  if (towns.length === 0)
+  if (towns.length === 0) {
     return <Notice tone="neutral">{t('ui.town.noMatches', { query: searchText })}</Notice>;
+  }
 
   return (
     <RowGroup>

@@ -1,6 +1,7 @@
 import { showToast } from '@/components/ui';
-import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { invalidateJobQueries } from '@/lib/queryClient';
+
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 interface TransitionMutationOptions<Variables> {
   mutationFn: (variables: Variables) => Promise<unknown>;

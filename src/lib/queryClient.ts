@@ -1,4 +1,4 @@
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from '@/constants/queryKeys';
 

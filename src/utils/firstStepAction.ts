@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
+import type { LabeledAction } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import type { Role } from '@/types/api';
-import type { LabeledAction } from '@/components/ui';
+
 import { openFeed } from './navigation';
 
 /** Returns the action that an empty screen offers to a user in `role`. */

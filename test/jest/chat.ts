@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createThread } from '../fixtures/chat';
 import { renderApp } from './renderApp';
+import { createThread } from '../fixtures/chat';
 
 /** Creates a thread and opens it as its performer. */
 export async function renderThread() {

@@ -15,8 +15,9 @@ let condition: NetworkCondition = 'online';
 export async function startNetworkProxy(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);
   const proxy = createServer((appSocket) => {
-    if (condition === 'offline' || condition === 'server_unreachable')
+    if (condition === 'offline' || condition === 'server_unreachable') {
       return appSocket.resetAndDestroy();
+    }
 
     const serverSocket = connect(Number(port), hostname);
     appSockets.add(appSocket);

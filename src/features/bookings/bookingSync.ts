@@ -16,9 +16,9 @@ export function cacheBookings(confirmedBookings: readonly BookingSummary[]): voi
     const options = getBookingQueryOptions(id);
     const cachedBooking = queryClient.getQueryData<Booking>(options.queryKey);
     // Rewriting a current entry renews its timestamp: the persisted cache evicts the oldest first.
-    if (cachedBooking?.jobVersion === jobVersion)
+    if (cachedBooking?.jobVersion === jobVersion) {
       queryClient.setQueryData(options.queryKey, cachedBooking);
-    else void queryClient.prefetchQuery(options);
+    } else void queryClient.prefetchQuery(options);
   }
 }
 

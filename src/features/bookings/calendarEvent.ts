@@ -1,9 +1,9 @@
 import type { CalendarEvent } from '@/lib/device/types';
 import { t } from '@/lib/i18n';
 import { formatTime } from '@/utils/times';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 import { getCounterparty, type BookingParties } from './counterparty';
-import { formatVenueAddress } from '@/utils/venueAddress';
 
 /**
  * The event holds only fields that are locked once a job is booked, so it needs no updates. Access

@@ -4,8 +4,8 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserRow } from '@/components/UserRow';
 import { Card, DetailScreen, EmptyState, IconButton, PagedList, Text } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { useShareProfile } from '@/features/profile/hooks/useShareProfile';
 import { useActiveRole } from '@/hooks/useActiveRole';

@@ -8,8 +8,9 @@ export function getEngagementAction({
   offerId,
   bookingId,
 }: Job): { label: string; onPress: () => void } | null {
-  if (offerId)
+  if (offerId) {
     return { label: t('jobs.viewOffer'), onPress: () => router.navigate(`/offers/${offerId}`) };
+  }
   if (!bookingId) return null;
   return { label: t('jobs.viewBooking'), onPress: () => router.navigate(`/bookings/${bookingId}`) };
 }

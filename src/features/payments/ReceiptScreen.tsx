@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/ui';
 
-import { usePayment } from './hooks/usePayments';
 import { Receipt } from './components/Receipt';
+import { usePayment } from './hooks/usePayments';
 
 export function ReceiptScreen({ paymentId }: { paymentId: string }): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { DeclineButton } from './DeclineButton';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 export interface ApplicantProps {
   job: Job;

@@ -34,8 +34,9 @@ function getOutcomeBadgeName({
 }: Application): BadgeName | null {
   if (declineReason === 'job_cancelled' || declineReason === 'job_expired') return declineReason;
   if (status !== 'applied' && status !== 'withdrawn') return status;
-  if (latestOfferStatus === 'expired' || latestOfferStatus === 'declined')
+  if (latestOfferStatus === 'expired' || latestOfferStatus === 'declined') {
     return `offer_${latestOfferStatus}`;
+  }
   return null;
 }
 

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { UserRow } from '@/components/UserRow';
 import { Card, Column, Text } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import { t } from '@/lib/i18n';
 import type { UserSummary } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { ApplicantActions, type ApplicantProps } from './ApplicantActions';
 import { ApplicantBadge } from './ApplicantBadge';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 function formatBookingCounts({
   completedBookingCount,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { declineApplication, declineCandidate } from '@/services/applicants';
 import { getFirstName } from '@/utils/text';
 
 import type { Applicant } from '../applicantList';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 interface DeclineButtonProps {
   jobId: string;

@@ -35,8 +35,9 @@ export function useOfferDraft(
       .map(({ performer }) => performer);
     const recipient = performers.find(({ id }) => id === performerId);
     setIsRecipientUnavailable(!recipient);
-    if (recipient)
+    if (recipient) {
       setDraft({ recipient, queueCandidates: performers.filter(({ id }) => id !== performerId) });
+    }
   }
 
   if (requestedPerformerId && requestedPerformerId !== handledPerformerId) {

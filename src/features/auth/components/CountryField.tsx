@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Field, ListRow, QueryBoundary, RowGroup, Sheet } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { useCountries } from '../hooks/useCountries';
 import { CountrySearch } from './CountrySearch';
+import { useCountries } from '../hooks/useCountries';
 
 interface CountryFieldProps {
   value: string;

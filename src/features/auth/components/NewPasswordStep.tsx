@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, DetailScreen, ScreenIntro } from '@/components/ui';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 
-import { useNewPasswordForm } from '../hooks/useNewPasswordForm';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
+import { useNewPasswordForm } from '../hooks/useNewPasswordForm';
 
 interface NewPasswordStepProps {
   email: string;

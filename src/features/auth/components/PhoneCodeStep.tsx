@@ -8,9 +8,9 @@ import { useNow } from '@/hooks/useNow';
 import type { CodeDelivery } from '@/types/api';
 import { formatDuration } from '@/utils/durations';
 
+import { CodeField } from './CodeField';
 import type { SentCode } from '../hooks/useCodeRequestForm';
 import { usePhoneCodeForm, type PhoneVerifier } from '../hooks/usePhoneCodeForm';
-import { CodeField } from './CodeField';
 
 interface PhoneCodeStepProps<Result> {
   sentCode: SentCode<CodeDelivery>;

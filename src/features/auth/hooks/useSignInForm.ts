@@ -23,8 +23,9 @@ export function useSignInForm(): SubmittableForm<LoginRequest> {
     mutationFn: logIn,
     onSuccess: startSession,
     onError: (error) => {
-      if (!hasErrorCode(error, 'invalid_credentials', 'account_suspended'))
+      if (!hasErrorCode(error, 'invalid_credentials', 'account_suspended')) {
         return applyFieldErrors(form, error);
+      }
       form.setError('password', { message: getErrorMessage(error) });
       return true;
     },

@@ -41,8 +41,9 @@ test('tapping a day stores it as unavailable', async () => {
 
 test('removing a range removes each of its dates', async () => {
   const performer = await createPerformer();
-  for (const dayOffset of [0, 1, 5])
+  for (const dayOffset of [0, 1, 5]) {
     await callApi(performer, 'PUT', `/me/unavailable-dates/${addDays(date, dayOffset)}`);
+  }
   await openNextMonth(performer);
 
   await pressButton(/^Remove 12 .* – 13 /);

@@ -20,8 +20,9 @@ export function BookingHeader({ booking }: { booking: Booking }): ReactElement {
   const arrivalDate = arrivalTime && arrivalTime > job.startTime ? addDays(job.date, -1) : job.date;
 
   function getStartCaption(): string {
-    if (booking.status !== 'confirmed' || now >= new Date(job.endsAt))
+    if (booking.status !== 'confirmed' || now >= new Date(job.endsAt)) {
       return formatShortDate(job.date);
+    }
     return now >= new Date(job.startsAt)
       ? t('bookings.times.inProgress')
       : formatTimeUntil(job.startsAt, now);

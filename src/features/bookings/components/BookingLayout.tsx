@@ -17,10 +17,10 @@ import type { Booking } from '@/types/api';
 import { getFooterAction, getMenuActions } from '../bookingActions';
 import { getBookingScheduleStatus } from '../bookingStatus';
 import { getCounterparty } from '../counterparty';
-import { useBookingActions, type BookingSheetName } from '../hooks/useBookingActions';
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { OpenDisputeSheet } from './OpenDisputeSheet';
 import { RatingSheet } from './RatingSheet';
+import { useBookingActions, type BookingSheetName } from '../hooks/useBookingActions';
 
 interface BookingLayoutProps {
   booking: Booking;

@@ -10,9 +10,9 @@ import { Linking } from 'react-native';
 import { ActionTile, Row, showToast } from '@/components/ui';
 import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Booking } from '@/types/api';
+import { buildDirectionsUrl } from '@/utils/venueAddress';
 
 import { useCalendarEvent } from '../hooks/useCalendarEvent';
-import { buildDirectionsUrl } from '@/utils/venueAddress';
 
 function openExternalUrl(url: string, failureMessage: string): void {
   Linking.openURL(url).catch(() => showToast({ message: failureMessage, tone: 'warning' }));

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Notice, type SheetControlProps } from '@/components/ui';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { cancelBooking } from '@/services/bookings';
 import type { Booking, UserSummary } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 import { getFirstName } from '@/utils/text';
 
 import { getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { ReplacementPicker } from './ReplacementPicker';
 
 export function CancelBookingSheet({

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { concedeDispute, withdrawDispute } from '@/services/bookings';
 import type { Booking } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 
 import { getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 const requestsByAction = { concede: concedeDispute, withdraw: withdrawDispute };
 

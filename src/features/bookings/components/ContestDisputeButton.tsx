@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Sheet, Text } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { contestDispute } from '@/services/bookings';
 import type { Booking, ContestDisputeRequest } from '@/types/api';
 
 import { getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { contestDisputeSchema } from '../schemas';
 
 export function ContestDisputeButton({ booking }: { booking: Booking }): ReactElement {

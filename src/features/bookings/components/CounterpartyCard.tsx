@@ -4,8 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserRow } from '@/components/UserRow';
 import { Card, IconButton, Notice, Overline } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Booking } from '@/types/api';
 

@@ -11,13 +11,13 @@ import {
   Text,
   type SheetControlProps,
 } from '@/components/ui';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { openDispute } from '@/services/bookings';
 import { disputeReasonValues, type Booking, type OpenDisputeRequest } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 
 import { getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { openDisputeSchema } from '../schemas';
 
 export function OpenDisputeSheet({

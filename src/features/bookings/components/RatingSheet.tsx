@@ -15,12 +15,12 @@ import {
   type SheetControlProps,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { createId } from '@/lib/createId';
 import { createRating } from '@/services/bookings';
 import type { Booking } from '@/types/api';
 
 import { getCounterparty, getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5] as const;
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Divider, Overline, Text } from '@/components/ui';
 import type { VenueSnapshot } from '@/types/api';
-
 import { formatVenueAddress } from '@/utils/venueAddress';
 
 export function VenueCard({ venue }: { venue: VenueSnapshot }): ReactElement {

@@ -11,13 +11,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui';
-import { openFeed } from '@/utils/navigation';
+import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { markEnRoute } from '@/services/bookings';
 import type { Booking } from '@/types/api';
+import { openFeed } from '@/utils/navigation';
 
 import type { BookingActionName } from '../bookingActions';
 import { getCounterpartyName } from '../counterparty';
-import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 
 export type BookingSheetName = 'menu' | 'cancelBooking' | 'cancelJob' | 'openDispute' | 'rate';
 

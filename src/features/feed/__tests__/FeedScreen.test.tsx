@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createBooker, createJob, createPerformer, upgradeToPro } from '@test/fixtures';
-import { fillField, pressButton, renderApp, toggleCheckbox } from '@test/jest';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+
+import { createBooker, createJob, createPerformer, upgradeToPro } from '@test/fixtures';
+import { fillField, pressButton, renderApp, toggleCheckbox } from '@test/jest';
 
 // An automatic mock would load Expo's runtime again, which replaces the global fetch.
 jest.mock('expo-location', () => ({

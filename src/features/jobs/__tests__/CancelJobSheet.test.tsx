@@ -1,8 +1,8 @@
-import { advanceClock, callApi, createBooker, createBooking, createJob } from '@test/fixtures';
-import { pressButton, renderApp } from '@test/jest';
 import { screen } from '@testing-library/react-native';
 
 import type { Booking } from '@/types/api';
+import { advanceClock, callApi, createBooker, createBooking, createJob } from '@test/fixtures';
+import { pressButton, renderApp } from '@test/jest';
 
 test('an open job is cancelled without a settlement', async () => {
   const booker = await createBooker();

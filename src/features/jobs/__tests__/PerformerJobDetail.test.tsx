@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Job } from '@/types/api';
 import {
   callApi,
   createApplication,
@@ -8,9 +11,6 @@ import {
   createPerformer,
 } from '@test/fixtures';
 import { fillField, pressButton, renderApp, setNetworkCondition } from '@test/jest';
-import { screen } from '@testing-library/react-native';
-
-import type { Job } from '@/types/api';
 
 async function createScenario(jobOptions?: Parameters<typeof createJob>[1]) {
   const booker = await createBooker();

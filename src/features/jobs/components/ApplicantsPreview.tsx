@@ -4,7 +4,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserRow } from '@/components/UserRow';
 import {
   Button,
   Card,
@@ -15,6 +14,7 @@ import {
   SectionHeading,
   Text,
 } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import { ApplicantBadge } from '@/features/applicants/components/ApplicantBadge';
 import type { useApplicants } from '@/features/applicants/hooks/useApplicants';
 import { getErrorMessage } from '@/lib/errors';

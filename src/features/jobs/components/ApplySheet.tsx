@@ -9,8 +9,8 @@ import { formatMoney } from '@/utils/money';
 import { getFirstName, joinDetails } from '@/utils/text';
 import { formatJobSchedule } from '@/utils/times';
 
-import { useApplicationForm } from '../hooks/useApplicationForm';
 import { ConflictNotice } from './ConflictNotice';
+import { useApplicationForm } from '../hooks/useApplicationForm';
 
 export function ApplySheet({
   job,

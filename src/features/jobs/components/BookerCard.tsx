@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserRow } from '@/components/UserRow';
 import { Card, Icon } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import type { UserSummary } from '@/types/api';
-import { joinDetails } from '@/utils/text';
 import { describeRating } from '@/utils/ratings';
+import { joinDetails } from '@/utils/text';
 
 export function BookerCard({ booker }: { booker: UserSummary }): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
 import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
+import { openFeed } from '@/utils/navigation';
 
 import { getEngagementAction } from '../engagementAction';
-import { openFeed } from '@/utils/navigation';
 
 interface PerformerFooterProps {
   job: Job;

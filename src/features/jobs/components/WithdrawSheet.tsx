@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, type SheetControlProps } from '@/components/ui';
-
 import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { withdrawApplication } from '@/services/jobs';
 

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction, type SheetControlProps } from '@/components/ui';
 import { getFirstName } from '@/utils/text';
 
-import type { ModeratedUser } from '../hooks/useBlocks';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
+import type { ModeratedUser } from '../hooks/useBlocks';
 
 interface ModerationSheetProps extends SheetControlProps {
   user: ModeratedUser;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useDependencies } from '@/lib/dependencies';
 
-import { usePushPermission } from '../hooks/usePushPermission';
 import { PushPermissionPrompt } from './PushPermissionPrompt';
+import { usePushPermission } from '../hooks/usePushPermission';
 
 /** The permission prompt, or a link to Settings after a refusal. */
 export function PushPermissionNotice(): ReactElement {

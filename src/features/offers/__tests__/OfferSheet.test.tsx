@@ -71,8 +71,9 @@ test('queues the first five selected performers in the order of selection', asyn
   for (const name of ['Ana', 'Bo', 'Cy', 'Di', 'Ed', 'Flo']) await createFavorite(booker, name);
   await openOfferSheet(booker, job);
 
-  for (const name of ['Di', 'Ana', 'Flo', 'Bo', 'Ed', 'Cy'])
+  for (const name of ['Di', 'Ana', 'Flo', 'Bo', 'Ed', 'Cy']) {
     fireEvent.press(screen.getByRole('checkbox', { name }));
+  }
   submitOffer();
 
   const { queue } = await getSentOffer(booker, job);

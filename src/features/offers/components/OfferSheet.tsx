@@ -15,6 +15,7 @@ import {
 import { useNow } from '@/hooks/useNow';
 import { useServerConfig } from '@/hooks/useServerConfig';
 import type { Job, UserSummary } from '@/types/api';
+import { MINUTE_MS } from '@/utils/durations';
 import { formatMoney, parseMoney } from '@/utils/money';
 import { getFirstName, joinDetails } from '@/utils/text';
 import { formatInstantTime, formatJobSchedule } from '@/utils/times';
@@ -23,7 +24,6 @@ import { useOfferForm } from '../hooks/useOfferForm';
 import { EXPIRY_MINUTE_OPTIONS } from '../offerSchema';
 import { HoldSummary } from './HoldSummary';
 import { OfferQueuePicker } from './OfferQueuePicker';
-import { MINUTE_MS } from '@/utils/durations';
 
 interface OfferSheetProps {
   job: Job;

@@ -5,11 +5,11 @@ import { Notice, Text } from '@/components/ui';
 import { JobBriefing } from '@/features/jobs/components/JobBriefing';
 import { getFirstName } from '@/utils/text';
 
-import { useOfferAction } from '../hooks/useOfferAction';
 import { BookingConfirmation } from './BookingConfirmation';
 import { OfferDetails } from './OfferDetails';
 import { OfferLayout, type OfferViewProps } from './OfferLayout';
 import { ReceivedOfferActions } from './ReceivedOfferActions';
+import { useOfferAction } from '../hooks/useOfferAction';
 
 /** The offer as its performer sees it. */
 export function ReceivedOffer({ offer, onRefresh }: OfferViewProps): ReactElement {

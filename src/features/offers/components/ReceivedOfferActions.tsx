@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, Notice, Row, showToast } from '@/components/ui';
-import { openFeed } from '@/utils/navigation';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Offer } from '@/types/api';
+import { openFeed } from '@/utils/navigation';
 import { getFirstName } from '@/utils/text';
 
 import { useOfferAction } from '../hooks/useOfferAction';

@@ -12,10 +12,10 @@ import { applyFieldErrors } from '@/lib/fieldErrors';
 import { t } from '@/lib/i18n';
 import { invalidateJobQueries } from '@/lib/queryClient';
 import { setPayoutAccount } from '@/services/payments';
+import type { GuardedForm } from '@/types/forms';
 import { goBack } from '@/utils/navigation';
 
 import { payoutAccountSchema, type PayoutAccountValues } from '../schemas';
-import type { GuardedForm } from '@/types/forms';
 
 export function usePayoutAccountForm(): GuardedForm<PayoutAccountValues> {
   const form = useForm<PayoutAccountValues>({

@@ -49,13 +49,14 @@ export function PhotoSourceSheet({
       onPress: () => pickFromSource('library'),
     },
   ];
-  if (onRemove)
+  if (onRemove) {
     actions.push({
       label: t('photos.removePhoto'),
       icon: Trash,
       isDestructive: true,
       onPress: onRemove,
     });
+  }
 
   return <ActionSheet {...sheetProps} title={t('photos.sourceTitle')} actions={actions} />;
 }

@@ -7,8 +7,8 @@ import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import type { BillingService } from '@/lib/billing';
 import { ApiError, isRetryableError } from '@/lib/errors';
 import { invalidateQueries, queryClient } from '@/lib/queryClient';
-import { resumeAfterUpgrade } from '@/stores/upgradeStore';
 import { submitReceipt } from '@/services/plan';
+import { resumeAfterUpgrade } from '@/stores/upgradeStore';
 import type { PlanStatus } from '@/types/api';
 
 type SubscriptionIssue =

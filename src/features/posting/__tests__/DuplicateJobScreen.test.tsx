@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Dashboard, Job } from '@/types/api';
 import {
   callApi,
   completeBooking,
@@ -7,9 +10,6 @@ import {
   createPerformer,
 } from '@test/fixtures';
 import { pressButton, renderApp, selectOption } from '@test/jest';
-import { screen } from '@testing-library/react-native';
-
-import type { Dashboard, Job } from '@/types/api';
 
 async function publishForTomorrow(buttonName = 'Publish') {
   await selectOption('Tomorrow');

@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Dashboard } from '@/types/api';
 import {
   callApi,
   createBooker,
@@ -14,9 +17,6 @@ import {
   selectOption,
   setNetworkCondition,
 } from '@test/jest';
-import { screen } from '@testing-library/react-native';
-
-import type { Dashboard } from '@/types/api';
 
 let booker: TestAccount;
 

@@ -5,11 +5,11 @@ import { Button } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Job } from '@/types/api';
 
-import { useDuplicateJobForm } from '../hooks/useDuplicateJobForm';
 import { JobFields } from './JobFields';
 import { JobFormScreen } from './JobFormScreen';
 import { JobSummaryCard } from './JobSummaryCard';
 import { ScheduleSection } from './ScheduleSection';
+import { useDuplicateJobForm } from '../hooks/useDuplicateJobForm';
 
 interface DuplicateJobFormProps {
   title: string;

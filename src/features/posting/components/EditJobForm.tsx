@@ -7,11 +7,11 @@ import { useNow } from '@/hooks/useNow';
 import type { Job } from '@/types/api';
 import { formatJobSchedule } from '@/utils/times';
 
-import { useEditJobForm } from '../hooks/useEditJobForm';
 import { DetailsSection } from './DetailsSection';
 import { JobFields } from './JobFields';
 import { JobFormScreen } from './JobFormScreen';
 import { JobSummaryCard } from './JobSummaryCard';
+import { useEditJobForm } from '../hooks/useEditJobForm';
 
 export function EditJobForm({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();

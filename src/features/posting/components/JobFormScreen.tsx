@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailScreen, DiscardSheet, Notice } from '@/components/ui';
 
-import type { JobForm } from '../hooks/useJobForm';
 import { SubmitFooter } from './SubmitFooter';
+import type { JobForm } from '../hooks/useJobForm';
 
 interface JobFormScreenProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserRow } from '@/components/UserRow';
 import { Card, Text } from '@/components/ui';
+import { UserRow } from '@/components/UserRow';
 import type { Profile } from '@/types/api';
 import { getFirstName } from '@/utils/text';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row, Text } from '@/components/ui';
 import type { Venue } from '@/types/api';
 import { joinDetails } from '@/utils/text';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 import type { JobFormValues } from '../jobSchema';
-import { formatVenueAddress } from '@/utils/venueAddress';
 
 interface VenueSummaryProps {
   savedVenue: Venue;
@@ -20,8 +20,9 @@ export function VenueSummary({ savedVenue, onEdit }: VenueSummaryProps): ReactEl
 
   function getPrefillLabel(): string | null {
     const { accessNotes, defaultBring } = savedVenue;
-    if (accessNotes)
+    if (accessNotes) {
       return t(defaultBring ? 'posting.prefilled.both' : 'posting.prefilled.accessNotes');
+    }
     return defaultBring ? t('posting.prefilled.bring') : null;
   }
 

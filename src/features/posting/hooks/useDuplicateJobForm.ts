@@ -48,8 +48,9 @@ export function useDuplicateJobForm(sourceJob: Job, performerId?: string): JobFo
     onSaved: ({ hasRecipient }) => {
       showToast({ message: t('posting.published') });
       router.replace(`/jobs/${id}`);
-      if (hasRecipient)
+      if (hasRecipient) {
         router.navigate({ pathname: `/jobs/${id}/applicants`, params: { performerId } });
+      }
     },
   });
 }

@@ -20,8 +20,9 @@ export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElemen
 
   function getDetail(): string | null {
     if (status === 'open') return t('schedule.applicantCount', { count: item.applicantCount });
-    if (status === 'booked' && job.arrivalTime)
+    if (status === 'booked' && job.arrivalTime) {
       return t('schedule.arrival', { time: formatTime(job.arrivalTime) });
+    }
     return null;
   }
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList } from '@/components/ui';
 import { useActiveRole } from '@/hooks/useActiveRole';
+import { getFirstStepAction } from '@/utils/firstStepAction';
 
 import { useScheduleList } from '../hooks/useSchedule';
 import { getScheduleGroup } from '../scheduleStatus';
 import { ScheduleCard } from './ScheduleCard';
-import { getFirstStepAction } from '@/utils/firstStepAction';
 
 export function ScheduleList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();

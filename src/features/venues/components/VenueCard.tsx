@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { Card, Column, Divider, Icon, IconTile, Row, Text } from '@/components/ui';
 import type { Venue } from '@/types/api';
 import { joinDetails, splitLines } from '@/utils/text';
-
 import { formatVenueAddress } from '@/utils/venueAddress';
 
 export function VenueCard({ venue }: { venue: Venue }): ReactElement {
