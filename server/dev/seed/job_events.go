@@ -29,11 +29,20 @@ type jobScript struct {
 func (u *user) postJob(postTime time.Time, job template, date time.Time) *jobScript {
 	town := findTown(job.venue.town)
 	s := &jobScript{timeline: u.timeline, booker: u, nextTime: postTime, request: api.JobRequest{
-		ID:    uuid.New(),
-		Venue: &api.JobVenueRequest{Name: job.venue.name, Address: job.venue.address, Lat: town.Lat, Lng: town.Lng, AccessNotes: &job.venue.accessNotes},
+		ID: uuid.New(),
+		Venue: &api.JobVenueRequest{
+			Name:        job.venue.name,
+			Address:     job.venue.address,
+			Lat:         town.Lat,
+			Lng:         town.Lng,
+			AccessNotes: &job.venue.accessNotes,
+		},
 		Title: &job.title, ActKind: getActKind(job.skill), Skill: &job.skill,
-		Date: types.Date{Time: date}, StartTime: job.startTime, EndTime: job.endTime, EndsNextDay: new(job.endTime < job.startTime),
-		FeeMinor: job.feePounds * 100, PaymentTerms: &job.terms,
+		Date:        types.Date{Time: date},
+		StartTime:   job.startTime,
+		EndTime:     job.endTime,
+		EndsNextDay: new(job.endTime < job.startTime),
+		FeeMinor:    job.feePounds * 100, PaymentTerms: &job.terms,
 		Bring: new(cmp.Or(job.bring, job.venue.defaultBring)), Notes: &job.notes, DressCode: &job.dressCode,
 	}}
 	if job.arrivalTime != "" {
@@ -78,13 +87,18 @@ func (s *jobScript) changeStartTime(startTime string) *jobScript {
 
 func (s *jobScript) cancelJob() *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Hiring.CancelJob(ctx, s.booker.id, job.ID, api.CancelJobRequest{ExpectedSettlement: &job.CancellationSettlement}))
+		return getError(s.Hiring.CancelJob(ctx, s.booker.id, job.ID, api.CancelJobRequest{
+			ExpectedSettlement: &job.CancellationSettlement,
+		}))
 	})
 }
 
 func (s *jobScript) createApplication(performer *user, message string) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Hiring.CreateApplication(ctx, performer.id, job.ID, api.ApplicationRequest{ID: uuid.New(), Message: &message}))
+		return getError(s.Hiring.CreateApplication(ctx, performer.id, job.ID, api.ApplicationRequest{
+			ID:      uuid.New(),
+			Message: &message,
+		}))
 	})
 }
 
@@ -102,7 +116,10 @@ func (s *jobScript) withdrawApplication(performer *user) *jobScript {
 func (s *jobScript) createOffer(performer *user, extraPounds int64, queue ...*user) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
 		return getError(s.Hiring.CreateOffer(ctx, s.booker.id, job.ID, api.OfferRequest{
-			ID: uuid.New(), PerformerID: performer.id, FeeMinor: job.FeeMinor + extraPounds*100, JobVersion: job.Version,
+			ID:                 uuid.New(),
+			PerformerID:        performer.id,
+			FeeMinor:           job.FeeMinor + extraPounds*100,
+			JobVersion:         job.Version,
 			QueuedPerformerIds: new(convert.Slice(queue, func(u *user) uuid.UUID { return u.id })),
 		}))
 	})
@@ -136,8 +153,13 @@ func (s *jobScript) cancelOffer() *jobScript {
 	return s.addOfferCommand(s.booker, s.Hiring.CancelOffer)
 }
 
-func (s *jobScript) addOfferCommand(actor *user, command func(ctx context.Context, userID, offerID uuid.UUID) (api.Offer, error)) *jobScript {
-	return s.addStep(func(ctx context.Context, job api.Job) error { return getError(command(ctx, actor.id, *job.OfferID)) })
+func (s *jobScript) addOfferCommand(
+	actor *user,
+	command func(ctx context.Context, userID, offerID uuid.UUID) (api.Offer, error),
+) *jobScript {
+	return s.addStep(func(ctx context.Context, job api.Job) error {
+		return getError(command(ctx, actor.id, *job.OfferID))
+	})
 }
 
 func (s *jobScript) bookPerformer(performer *user, message string) *jobScript {
@@ -146,19 +168,27 @@ func (s *jobScript) bookPerformer(performer *user, message string) *jobScript {
 
 func (s *jobScript) cancelBooking(performer, replacement *user) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Hiring.CancelBooking(ctx, performer.id, *job.BookingID, api.CancelBookingRequest{SuggestedPerformerID: &replacement.id}))
+		return getError(s.Hiring.CancelBooking(ctx, performer.id, *job.BookingID, api.CancelBookingRequest{
+			SuggestedPerformerID: &replacement.id,
+		}))
 	})
 }
 
 func (s *jobScript) openDispute(reason api.DisputeReason, description string) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Hiring.OpenDispute(ctx, s.booker.id, *job.BookingID, api.OpenDisputeRequest{Reason: reason, Description: &description}))
+		return getError(s.Hiring.OpenDispute(ctx, s.booker.id, *job.BookingID, api.OpenDisputeRequest{
+			Reason:      reason,
+			Description: &description,
+		}))
 	})
 }
 
 func (s *jobScript) rateBooking(rater *user, stars int32) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Ratings.CreateRating(ctx, rater.id, *job.BookingID, api.RatingRequest{ID: uuid.New(), Stars: stars}))
+		return getError(s.Ratings.CreateRating(ctx, rater.id, *job.BookingID, api.RatingRequest{
+			ID:    uuid.New(),
+			Stars: stars,
+		}))
 	})
 }
 
@@ -174,7 +204,11 @@ func (s *jobScript) sendMessages(performer *user, texts ...string) *jobScript {
 			if err := s.Chat.MarkThreadRead(ctx, sender.id, thread.ID, thread.LastMessage.Sequence); err != nil {
 				return err
 			}
-			return s.Chat.SendMessage(ctx, sender.id, api.MessageSendFrame{ID: uuid.New(), ThreadID: thread.ID, Text: &text})
+			return s.Chat.SendMessage(ctx, sender.id, api.MessageSendFrame{
+				ID:       uuid.New(),
+				ThreadID: thread.ID,
+				Text:     &text,
+			})
 		})
 	}
 	return s

@@ -21,20 +21,29 @@ func addHistory(t *timeline, u users) {
 		{u.rosa, u.lena, gardenSax},
 		{u.rosa, u.idris, receptionKeys},
 	}
-	saturdayBookings := []booking{{u.rosa, u.jude, weddingDrums}, {u.owen, u.jude, salsaPercussion}, {u.rosa, u.jude, awardsDrums}}
+	saturdayBookings := []booking{
+		{u.rosa, u.jude, weddingDrums},
+		{u.owen, u.jude, salsaPercussion},
+		{u.rosa, u.jude, awardsDrums},
+	}
 	stars := []int32{5, 5, 5, 4, 5, 5, 5}
 
 	for weekIndex := range historyWeekCount {
 		friday := getNextWeekday(t.getPastDate(15+7*weekIndex), time.Friday)
 		releaseTime := friday.Add(3*day + 9*time.Hour)
 		t.addBackgroundWork(releaseTime)
-		weekend := []booking{fridayBookings[weekIndex%len(fridayBookings)], saturdayBookings[weekIndex%len(saturdayBookings)]}
+		weekend := []booking{
+			fridayBookings[weekIndex%len(fridayBookings)],
+			saturdayBookings[weekIndex%len(saturdayBookings)],
+		}
 		for dayIndex, b := range weekend {
 			// Older fees are lower, so that the monthly totals differ.
 			b.job.feePounds -= int64(weekIndex/3) * 10
-			script := b.booker.postJob(friday.Add(-38*time.Hour), b.job, friday.AddDate(0, 0, dayIndex)).bookPerformer(b.performer, "")
+			script := b.booker.postJob(friday.Add(-38*time.Hour), b.job, friday.AddDate(0, 0, dayIndex)).
+				bookPerformer(b.performer, "")
 			script.nextTime = releaseTime
-			script.rateBooking(b.booker, stars[weekIndex%len(stars)]).rateBooking(b.performer, stars[(weekIndex+4)%len(stars)])
+			script.rateBooking(b.booker, stars[weekIndex%len(stars)]).
+				rateBooking(b.performer, stars[(weekIndex+4)%len(stars)])
 		}
 	}
 }

@@ -23,11 +23,26 @@ func TestSeedGivesFirstLoginEveryScheduleStatus(t *testing.T) {
 
 			require.NoError(t, seed.Run(t.Context(), server.Server, server.Providers))
 
-			user := server.NewUser(servertest.Decode[api.Session](server.TryLogIn(seed.Logins[0].Email, seed.Logins[0].Password)))
+			user := server.NewUser(
+				servertest.Decode[api.Session](server.TryLogIn(seed.Logins[0].Email, seed.Logins[0].Password)),
+			)
 			items := servertest.ListAllPages[api.ScheduleItem](user, "/schedule", 50)
-			require.Subset(t,
+			require.Subset(
+				t,
 				convert.Slice(items, func(item api.ScheduleItem) string { return string(item.Status) }),
-				[]string{"offered", "disputed", "booked", "open", "applied", "completed", "declined", "withdrawn", "cancelled", "expired"})
+				[]string{
+					"offered",
+					"disputed",
+					"booked",
+					"open",
+					"applied",
+					"completed",
+					"declined",
+					"withdrawn",
+					"cancelled",
+					"expired",
+				},
+			)
 		})
 	}
 }

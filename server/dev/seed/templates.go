@@ -19,25 +19,34 @@ type template struct {
 var (
 	oakBarn = venue{
 		name: "Oak Barn", address: "Pool Road, Otley", town: "Otley",
-		accessNotes: "Load in through the side gate. Park behind the marquee.", defaultBring: "Own kit and cymbals\nIn-ears; we provide the click",
+		accessNotes:  "Load in through the side gate. Park behind the marquee.",
+		defaultBring: "Own kit and cymbals\nIn-ears; we provide the click",
 	}
 	millHall = venue{
 		name: "Mill Hall", address: "14 Canal Wharf, Leeds", town: "Leeds",
-		accessNotes: "Use the goods lift in the courtyard. Reception has parking permits.", defaultBring: "Music stand and light",
+		accessNotes:  "Use the goods lift in the courtyard. Reception has parking permits.",
+		defaultBring: "Music stand and light",
 	}
 	signalBox = venue{
 		name: "The Signal Box", address: "3 Station Street, Pudsey", town: "Pudsey",
-		accessNotes: "Ask for the manager at the bar. The booth is upstairs.", defaultBring: "USB sticks and headphones",
+		accessNotes:  "Ask for the manager at the bar. The booth is upstairs.",
+		defaultBring: "USB sticks and headphones",
 	}
 	cornRooms = venue{
 		name: "Corn Rooms", address: "41 Call Lane, Leeds", town: "Leeds",
-		accessNotes: "Stage door is in the alley. Unload there, then move to the multi-storey.", defaultBring: "Ear protection",
+		accessNotes:  "Stage door is in the alley. Unload there, then move to the multi-storey.",
+		defaultBring: "Ear protection",
 	}
 	lanternTheatre = venue{
 		name: "Lantern Theatre", address: "8 Chapel Street, Bradford", town: "Bradford",
 		accessNotes: "Sign in at the stage door.", defaultBring: "Pencil for cuts",
 	}
-	packhorseInn = venue{name: "The Packhorse Inn", address: "62 Town Street, Horsforth", town: "Horsforth", accessNotes: "Load in through the beer garden."}
+	packhorseInn = venue{
+		name:        "The Packhorse Inn",
+		address:     "62 Town Street, Horsforth",
+		town:        "Horsforth",
+		accessNotes: "Load in through the beer garden.",
+	}
 )
 
 var (
@@ -55,7 +64,9 @@ var (
 	pitDrums = template{
 		title: "Pit drums for a musical", skill: api.SkillMusicianDrums, venue: lanternTheatre,
 		arrivalTime: "18:00", startTime: "19:30", endTime: "22:15", feePounds: 130,
-		bring: "Sticks, brushes and mallets", dressCode: "All black", notes: "The kit is in the pit. We send the pad and a conductor video.",
+		bring:     "Sticks, brushes and mallets",
+		dressCode: "All black",
+		notes:     "The kit is in the pit. We send the pad and a conductor video.",
 	}
 	salsaPercussion = template{
 		title: "Percussion for a salsa night", skill: api.SkillMusicianPercussion, venue: cornRooms,
@@ -83,32 +94,58 @@ var (
 	}
 	backingVocals = template{
 		title: "Backing vocals for a launch", skill: api.SkillSingerBackingVocals, venue: cornRooms,
-		startTime: "19:00", endTime: "22:00", feePounds: 120, bring: "In-ears", notes: "Eight songs. Guide tracks go out on booking.",
+		startTime: "19:00",
+		endTime:   "22:00",
+		feePounds: 120,
+		bring:     "In-ears",
+		notes:     "Eight songs. Guide tracks go out on booking.",
 	}
 	fridayDJ = template{
 		title: "Friday night DJ", skill: api.SkillDjOpenFormat, venue: signalBox,
 		arrivalTime: "21:30", startTime: "22:00", endTime: "02:00", feePounds: 180,
-		notes: "Disco and house early, requests after midnight. Two decks and a mixer are in the booth.", terms: "Soft drinks are on the house.",
+		notes: "Disco and house early, requests after midnight. Two decks and a mixer are in the booth.",
+		terms: "Soft drinks are on the house.",
 	}
 	quizHost = template{
 		title: "Pub quiz host", skill: api.SkillHostQuiz, venue: signalBox,
-		startTime: "20:00", endTime: "22:00", feePounds: 70, bring: "A phone for the music round", notes: "We write the questions.",
+		startTime: "20:00",
+		endTime:   "22:00",
+		feePounds: 70,
+		bring:     "A phone for the music round",
+		notes:     "We write the questions.",
 	}
 	frontOfHouse = template{
 		title: "Front of house sound", skill: api.SkillCrewFrontOfHouse, venue: cornRooms,
-		startTime: "16:00", endTime: "23:30", feePounds: 190, bring: "Headphones and a torch", notes: "Three bands on a 32-channel digital desk.",
+		startTime: "16:00",
+		endTime:   "23:30",
+		feePounds: 190,
+		bring:     "Headphones and a torch",
+		notes:     "Three bands on a 32-channel digital desk.",
 	}
 	comedyCompere = template{
 		title: "Compère for a comedy night", skill: api.SkillComedianCompere, venue: lanternTheatre,
-		startTime: "20:00", endTime: "22:30", feePounds: 140, bring: "Twenty minutes of material", notes: "Four acts and an interval.",
+		startTime: "20:00",
+		endTime:   "22:30",
+		feePounds: 140,
+		bring:     "Twenty minutes of material",
+		notes:     "Four acts and an interval.",
 	}
 	cabaretDancer = template{
 		title: "Cabaret dancer", skill: api.SkillDancerCabaret, venue: lanternTheatre,
-		arrivalTime: "15:00", startTime: "19:30", endTime: "22:00", feePounds: 175, bring: "Character shoes", notes: "Three numbers, taught that afternoon.",
+		arrivalTime: "15:00",
+		startTime:   "19:30",
+		endTime:     "22:00",
+		feePounds:   175,
+		bring:       "Character shoes",
+		notes:       "Three numbers, taught that afternoon.",
 	}
 	ceilidhBand = template{
 		title: "Ceilidh band with caller", skill: api.SkillBandCeilidh, venue: cornRooms,
-		startTime: "19:30", endTime: "23:00", feePounds: 650, bring: "Instruments; PA and engineer are provided", terms: "One fee for the whole band.",
+		startTime: "19:30",
+		endTime:   "23:00",
+		feePounds: 650,
+		bring:     "Instruments; PA and engineer are provided",
+		terms:     "One fee for the whole band.",
 	}
 	pubGuitar = template{
 		title: "Guitar for a blues trio", skill: api.SkillMusicianGuitar, venue: packhorseInn,

@@ -68,9 +68,13 @@ func (t *timeline) addUser(p profile) *user {
 		t.addEvent(signUpTime, u.verifyPhone)
 	}
 	for index, venue := range p.venues {
-		t.addEvent(signUpTime.Add(time.Duration(index)*time.Minute), func(ctx context.Context) error { return u.saveVenue(ctx, venue) })
+		t.addEvent(signUpTime.Add(time.Duration(index)*time.Minute), func(ctx context.Context) error {
+			return u.saveVenue(ctx, venue)
+		})
 	}
-	t.addEvent(t.now.Add(-3*time.Hour), func(ctx context.Context) error { return t.Notifications.MarkAllRead(ctx, u.id) })
+	t.addEvent(t.now.Add(-3*time.Hour), func(ctx context.Context) error {
+		return t.Notifications.MarkAllRead(ctx, u.id)
+	})
 	return u
 }
 
@@ -98,7 +102,10 @@ func (u *user) signUp(ctx context.Context) error {
 		return fmt.Errorf("sign up %s: %w", u.name, err)
 	}
 	u.id = session.User.ID
-	return getError(u.timeline.Profiles.UpdateUser(ctx, u.id, api.UpdateUserRequest{Bio: &u.bio, SharePhone: new(u.phone != "")}))
+	return getError(u.timeline.Profiles.UpdateUser(ctx, u.id, api.UpdateUserRequest{
+		Bio:        &u.bio,
+		SharePhone: new(u.phone != ""),
+	}))
 }
 
 func (u *user) verifyPhone(ctx context.Context) error {
@@ -113,7 +120,13 @@ func (u *user) saveVenue(ctx context.Context, v venue) error {
 	town, venueID := findTown(v.town), uuid.New()
 	u.venueIDs[v] = &venueID
 	return getError(u.timeline.Venues.CreateVenue(ctx, u.id, api.VenueRequest{
-		ID: venueID, Name: v.name, Address: v.address, Lat: town.Lat, Lng: town.Lng, AccessNotes: &v.accessNotes, DefaultBring: &v.defaultBring,
+		ID:           venueID,
+		Name:         v.name,
+		Address:      v.address,
+		Lat:          town.Lat,
+		Lng:          town.Lng,
+		AccessNotes:  &v.accessNotes,
+		DefaultBring: &v.defaultBring,
 	}))
 }
 

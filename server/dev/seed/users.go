@@ -49,9 +49,11 @@ var (
 		isPro: true, skills: []api.Skill{api.SkillMusicianDrums},
 	}
 	sam = profile{
-		name: "Sam Whitaker", description: "Sound engineer who is owed a fee and has no payout details", town: "Wakefield",
-		skills: []api.Skill{api.SkillCrewFrontOfHouse, api.SkillCrewMonitors},
-		bio:    "Front of house and monitors, analogue or digital. I bring my own microphones.",
+		name:        "Sam Whitaker",
+		description: "Sound engineer who is owed a fee and has no payout details",
+		town:        "Wakefield",
+		skills:      []api.Skill{api.SkillCrewFrontOfHouse, api.SkillCrewMonitors},
+		bio:         "Front of house and monitors, analogue or digital. I bring my own microphones.",
 	}
 	owen = profile{
 		name: "Owen Pryce", town: "Leeds", isPro: true, isBooker: true, venues: []venue{cornRooms, lanternTheatre},

@@ -38,8 +38,14 @@ func (s *Server) NewJobRequest(options JobOptions) api.JobRequest {
 	startsAt := s.Clock.Now().Add(cmp.Or(options.StartOffset, 72*time.Hour)).In(geo.MustLoadZone(zoneName))
 	endsAt := startsAt.Add(cmp.Or(options.Duration, 3*time.Hour))
 	request := api.JobRequest{
-		ID:           uuid.New(),
-		Venue:        &api.JobVenueRequest{Name: "Mill Hall", Address: "14 Canal Wharf", Lat: lat, Lng: lng, AccessNotes: new("Gate code 4821")},
+		ID: uuid.New(),
+		Venue: &api.JobVenueRequest{
+			Name:        "Mill Hall",
+			Address:     "14 Canal Wharf",
+			Lat:         lat,
+			Lng:         lng,
+			AccessNotes: new("Gate code 4821"),
+		},
 		ActKind:      cmp.Or(options.ActKind, api.ActKindMusician),
 		Date:         types.Date{Time: geo.GetLocalDate(startsAt, zoneName)},
 		StartTime:    startsAt.Format("15:04"),
@@ -61,14 +67,25 @@ func NewEditRequest(job api.Job) api.JobRequest {
 	venue := job.VenueSnapshot
 	request := api.JobRequest{
 		ID: job.ID, Version: &job.Version, VenueID: job.VenueID,
-		Venue: &api.JobVenueRequest{Name: venue.Name, Address: *venue.Address, Lat: venue.Lat, Lng: venue.Lng, AccessNotes: venue.AccessNotes},
+		Venue: &api.JobVenueRequest{
+			Name:        venue.Name,
+			Address:     *venue.Address,
+			Lat:         venue.Lat,
+			Lng:         venue.Lng,
+			AccessNotes: venue.AccessNotes,
+		},
 		Title: &job.Title, ActKind: job.ActKind, Skill: job.Skill,
-		Date: job.Date, StartTime: job.StartTime, EndTime: job.EndTime, EndsNextDay: &job.EndsNextDay, ArrivalTime: job.ArrivalTime,
-		FeeMinor: job.FeeMinor, Currency: &job.Currency, PaymentTerms: &job.PaymentTerms,
+		Date:        job.Date,
+		StartTime:   job.StartTime,
+		EndTime:     job.EndTime,
+		EndsNextDay: &job.EndsNextDay,
+		ArrivalTime: job.ArrivalTime,
+		FeeMinor:    job.FeeMinor, Currency: &job.Currency, PaymentTerms: &job.PaymentTerms,
 		Bring: &job.Bring, Notes: &job.Notes, DressCode: &job.DressCode,
 	}
 	if job.ApplicationDeadlineAt.Before(job.StartsAt) {
-		request.ApplicationDeadlineDate, request.ApplicationDeadlineTime = &job.ApplicationDeadlineDate, &job.ApplicationDeadlineTime
+		request.ApplicationDeadlineDate = &job.ApplicationDeadlineDate
+		request.ApplicationDeadlineTime = &job.ApplicationDeadlineTime
 	}
 	return request
 }

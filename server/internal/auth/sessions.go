@@ -76,7 +76,12 @@ func StartSession(ctx context.Context, tx *postgres.Tx, user db.User) (api.Sessi
 		return api.Session{}, errAccountSuspended
 	}
 	token := generateToken()
-	err := tx.CreateSession(ctx, db.CreateSessionParams{ID: uuid.New(), TokenHash: hashToken(token), UserID: user.ID, Now: tx.Now})
+	err := tx.CreateSession(ctx, db.CreateSessionParams{
+		ID:        uuid.New(),
+		TokenHash: hashToken(token),
+		UserID:    user.ID,
+		Now:       tx.Now,
+	})
 	if err != nil {
 		return api.Session{}, fmt.Errorf("create session for user %s: %w", user.ID, err)
 	}
@@ -90,7 +95,8 @@ func EndAllSessions(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) erro
 }
 
 func endOtherSessions(ctx context.Context, tx *postgres.Tx, current Session) error {
-	if err := tx.DeleteUserSessions(ctx, db.DeleteUserSessionsParams{UserID: current.UserID, ExcludedID: current.ID}); err != nil {
+	err := tx.DeleteUserSessions(ctx, db.DeleteUserSessionsParams{UserID: current.UserID, ExcludedID: current.ID})
+	if err != nil {
 		return fmt.Errorf("delete sessions of user %s: %w", current.UserID, err)
 	}
 	return nil

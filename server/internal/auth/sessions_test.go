@@ -48,7 +48,11 @@ func TestSweepDeletesExpiredSessionsCodesAndSignupTokens(t *testing.T) {
 	server.VerifyPhone(phone)
 	server.RequestPhoneCode(phone)
 	countRows := func() []int {
-		return []int{server.CountRows("sessions"), server.CountRows("verification_codes"), server.CountRows("signup_tokens")}
+		return []int{
+			server.CountRows("sessions"),
+			server.CountRows("verification_codes"),
+			server.CountRows("signup_tokens"),
+		}
 	}
 	require.Equal(t, []int{1, 1, 1}, countRows())
 

@@ -39,7 +39,13 @@ func TestGetLocalDateUsesDateInZone(t *testing.T) {
 // FuzzResolveLocalTime checks that the wall clock of any instant resolves to an instant with the
 // same wall clock that is not later.
 func FuzzResolveLocalTime(f *testing.F) {
-	zoneNames := []string{"Europe/London", "America/Santiago", "Australia/Lord_Howe", "Africa/Casablanca", "Pacific/Chatham"}
+	zoneNames := []string{
+		"Europe/London",
+		"America/Santiago",
+		"Australia/Lord_Howe",
+		"Africa/Casablanca",
+		"Pacific/Chatham",
+	}
 	epoch := time.Date(2027, time.October, 31, 0, 0, 0, 0, time.UTC)
 	f.Add(uint8(0), uint32(30))
 	f.Add(uint8(0), uint32(90))

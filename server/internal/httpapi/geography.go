@@ -10,16 +10,25 @@ import (
 
 const maxTownCount = 10
 
-func (h *handler) SearchTowns(_ context.Context, request api.SearchTownsRequestObject) (api.SearchTownsResponseObject, error) {
+func (h *handler) SearchTowns(
+	_ context.Context,
+	request api.SearchTownsRequestObject,
+) (api.SearchTownsResponseObject, error) {
 	towns := geo.SearchTowns(request.Params.Query, convert.ValueOrZero(request.Params.Country), maxTownCount)
 	return api.SearchTowns200JSONResponse{Items: convert.Slice(towns, toTown)}, nil
 }
 
-func (h *handler) GetNearestTown(_ context.Context, request api.GetNearestTownRequestObject) (api.GetNearestTownResponseObject, error) {
+func (h *handler) GetNearestTown(
+	_ context.Context,
+	request api.GetNearestTownRequestObject,
+) (api.GetNearestTownResponseObject, error) {
 	return api.GetNearestTown200JSONResponse(toTown(geo.FindNearestTown(request.Params.Lat, request.Params.Lng))), nil
 }
 
-func (h *handler) ListCountries(context.Context, api.ListCountriesRequestObject) (api.ListCountriesResponseObject, error) {
+func (h *handler) ListCountries(
+	context.Context,
+	api.ListCountriesRequestObject,
+) (api.ListCountriesResponseObject, error) {
 	return api.ListCountries200JSONResponse{Items: convert.Slice(geo.ListCountries(), toCountry)}, nil
 }
 

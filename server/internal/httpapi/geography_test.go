@@ -13,13 +13,16 @@ import (
 )
 
 func searchTowns(server *servertest.Server, query string) []api.Town {
-	return servertest.Decode[api.TownList](server.Anonymous.Request(http.MethodGet, "/towns?country=GB&query="+url.QueryEscape(query), nil)).Items
+	return servertest.Decode[api.TownList](
+		server.Anonymous.Request(http.MethodGet, "/towns?country=GB&query="+url.QueryEscape(query), nil),
+	).Items
 }
 
 func TestSearchTownsReturnsZoneAndCurrency(t *testing.T) {
 	town := searchTowns(servertest.New(t), "zurich")[0]
 
-	require.Equal(t, []string{"Zürich", "CH", "Europe/Zurich", "CHF"}, []string{town.Name, town.Country, town.TimeZone, town.Currency})
+	expected := []string{"Zürich", "CH", "Europe/Zurich", "CHF"}
+	require.Equal(t, expected, []string{town.Name, town.Country, town.TimeZone, town.Currency})
 }
 
 func TestSearchTownsShowsCountyOfEachNewport(t *testing.T) {
@@ -49,5 +52,9 @@ func TestGetNearestTownRefusesLatitudeOutOfRange(t *testing.T) {
 func TestListCountriesIncludesCallingCodes(t *testing.T) {
 	response := servertest.New(t).Anonymous.Request(http.MethodGet, "/countries", nil)
 
-	require.Contains(t, servertest.Decode[api.CountryList](response).Items, api.Country{Code: "GB", Name: "United Kingdom", CallingCode: 44})
+	require.Contains(t, servertest.Decode[api.CountryList](response).Items, api.Country{
+		Code:        "GB",
+		Name:        "United Kingdom",
+		CallingCode: 44,
+	})
 }

@@ -11,7 +11,10 @@ func (h *handler) GetPlan(ctx context.Context, _ api.GetPlanRequestObject) (api.
 	return api.GetPlan200JSONResponse(status), err
 }
 
-func (h *handler) SubmitReceipt(ctx context.Context, request api.SubmitReceiptRequestObject) (api.SubmitReceiptResponseObject, error) {
+func (h *handler) SubmitReceipt(
+	ctx context.Context,
+	request api.SubmitReceiptRequestObject,
+) (api.SubmitReceiptResponseObject, error) {
 	status, err := h.Plans.SubmitReceipt(ctx, getUserID(ctx), request.Body.Receipt)
 	return api.SubmitReceipt200JSONResponse(status), err
 }

@@ -23,12 +23,18 @@ func (r sharePageResponse) VisitGetProfileSharePageResponse(w http.ResponseWrite
 	return r.page.WriteResponse(w)
 }
 
-func (h *handler) GetJobSharePage(ctx context.Context, request api.GetJobSharePageRequestObject) (api.GetJobSharePageResponseObject, error) {
+func (h *handler) GetJobSharePage(
+	ctx context.Context,
+	request api.GetJobSharePageRequestObject,
+) (api.GetJobSharePageResponseObject, error) {
 	page, err := sharepage.GetJobPage(ctx, h.database, parseSharedID(request.ID))
 	return sharePageResponse{page: page}, err
 }
 
-func (h *handler) GetProfileSharePage(ctx context.Context, request api.GetProfileSharePageRequestObject) (api.GetProfileSharePageResponseObject, error) {
+func (h *handler) GetProfileSharePage(
+	ctx context.Context,
+	request api.GetProfileSharePageRequestObject,
+) (api.GetProfileSharePageResponseObject, error) {
 	page, err := sharepage.GetProfilePage(ctx, h.database, parseSharedID(request.ID))
 	return sharePageResponse{page: page}, err
 }

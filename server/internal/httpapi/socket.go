@@ -84,7 +84,9 @@ func (s *socket) closeWithError(ctx context.Context, cause error) {
 	switch {
 	case errors.Is(cause, apperror.ErrUnauthenticated), errors.Is(cause, realtime.ErrSessionEnded):
 		status = websocket.StatusPolicyViolation
-	case errors.Is(cause, realtime.ErrNotListening), errors.Is(cause, realtime.ErrBufferFull), errors.Is(cause, realtime.ErrEvicted):
+	case errors.Is(cause, realtime.ErrNotListening),
+		errors.Is(cause, realtime.ErrBufferFull),
+		errors.Is(cause, realtime.ErrEvicted):
 		status = websocket.StatusTryAgainLater
 	default:
 		s.logError(ctx, cause)

@@ -88,7 +88,10 @@ func decodeFrame(payload []byte, validator *requestValidator) (any, error) {
 	case api.PingFrameType(frame.Type) == api.PingFrameTypePing:
 		return api.PingFrame{Type: api.PingFrameTypePing}, nil
 	case frame.Type != api.MessageSendFrameTypeMessageSend:
-		return nil, apperror.New(api.ErrorCodeInvalidFrame, fmt.Sprintf("frame type must be message.send or ping, got %.40q", frame.Type))
+		return nil, apperror.New(
+			api.ErrorCodeInvalidFrame,
+			fmt.Sprintf("frame type must be message.send or ping, got %.40q", frame.Type),
+		)
 	case !isStorableText(convert.ValueOrZero(frame.Text)):
 		return nil, apperror.NewFieldError("text", api.FieldErrorCodeInvalid, invalidTextCause)
 	default:

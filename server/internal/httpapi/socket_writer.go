@@ -45,7 +45,10 @@ func (s *socket) writeEvent(ctx context.Context, event *realtime.Event) error {
 	case realtime.EventJobUpdated:
 		s.writeFrame(ctx, api.JobUpdatedFrame{Type: api.JobUpdatedFrameTypeJobUpdated, JobID: event.RefID})
 	case realtime.EventNotificationNew:
-		s.writeFrame(ctx, api.NotificationNewFrame{Type: api.NotificationNewFrameTypeNotificationNew, NotificationID: event.RefID})
+		s.writeFrame(ctx, api.NotificationNewFrame{
+			Type:           api.NotificationNewFrameTypeNotificationNew,
+			NotificationID: event.RefID,
+		})
 	case realtime.EventMessageNew:
 		message, err := s.Chat.LoadMessage(ctx, event.RefID)
 		if errors.Is(err, apperror.ErrNotFound) {

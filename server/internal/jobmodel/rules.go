@@ -22,12 +22,18 @@ const refundNotice = 48 * time.Hour
 
 // Refusals that follow from the state of a job or an application.
 var (
-	ErrJobClosed           = apperror.New(api.ErrorCodeJobClosed, "job is no longer open")
-	ErrVersionConflict     = apperror.New(api.ErrorCodeVersionConflict, "job has changed since that version")
-	ErrOwnJob              = apperror.New(api.ErrorCodeOwnJob, "a job's booker cannot be its performer")
-	errApplicationsClosed  = apperror.New(api.ErrorCodeApplicationsClosed, "application deadline has passed")
-	errAlreadyApplied      = apperror.New(api.ErrorCodeAlreadyApplied, "caller already has an active application for the job")
-	errApplicationDeclined = apperror.New(api.ErrorCodeApplicationDeclined, "booker has declined the caller for the job")
+	ErrJobClosed          = apperror.New(api.ErrorCodeJobClosed, "job is no longer open")
+	ErrVersionConflict    = apperror.New(api.ErrorCodeVersionConflict, "job has changed since that version")
+	ErrOwnJob             = apperror.New(api.ErrorCodeOwnJob, "a job's booker cannot be its performer")
+	errApplicationsClosed = apperror.New(api.ErrorCodeApplicationsClosed, "application deadline has passed")
+	errAlreadyApplied     = apperror.New(
+		api.ErrorCodeAlreadyApplied,
+		"caller already has an active application for the job",
+	)
+	errApplicationDeclined = apperror.New(
+		api.ErrorCodeApplicationDeclined,
+		"booker has declined the caller for the job",
+	)
 )
 
 // IsListed reports whether job can still be filled. It is false from the start onwards, even if no

@@ -29,12 +29,18 @@ func listBookerActions(job db.Job, now time.Time) []api.JobAction {
 }
 
 // listPerformerActions returns the actions of anyone but the booker. application is nil if they have none.
-func listPerformerActions(job db.Job, application *db.Application, performerID uuid.UUID, now time.Time) []api.JobAction {
+func listPerformerActions(
+	job db.Job,
+	application *db.Application,
+	performerID uuid.UUID,
+	now time.Time,
+) []api.JobAction {
 	actions := []api.JobAction{}
 	if jobmodel.CheckCanApply(job, application, performerID, now) == nil {
 		actions = append(actions, api.JobActionApply)
 	}
-	if application != nil && slices.Contains(jobmodel.ListApplicantActions(job, *application, now), api.ApplicationActionWithdraw) {
+	if application != nil &&
+		slices.Contains(jobmodel.ListApplicantActions(job, *application, now), api.ApplicationActionWithdraw) {
 		actions = append(actions, api.JobActionWithdraw)
 	}
 	if jobmodel.AcceptsApplications(job, now) {

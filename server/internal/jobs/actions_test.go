@@ -33,7 +33,8 @@ func TestBookerActionsOnStartedJob(t *testing.T) {
 
 	server.AdvanceClockTo(booking.StartsAt)
 
-	require.ElementsMatch(t, []api.JobAction{"edit_notes", "duplicate"}, booking.Booker.GetJob(booking.JobID).AllowedActions)
+	expected := []api.JobAction{"edit_notes", "duplicate"}
+	require.ElementsMatch(t, expected, booking.Booker.GetJob(booking.JobID).AllowedActions)
 }
 
 func TestPerformerActionsOnOpenJob(t *testing.T) {
@@ -46,7 +47,8 @@ func TestPerformerActionsOnOpenJob(t *testing.T) {
 func TestPerformerActionsAfterApplying(t *testing.T) {
 	application := servertest.New(t).CreateApplication(servertest.JobOptions{})
 
-	require.ElementsMatch(t, []api.JobAction{"withdraw", "share"}, application.Performer.GetJob(application.JobID).AllowedActions)
+	expected := []api.JobAction{"withdraw", "share"}
+	require.ElementsMatch(t, expected, application.Performer.GetJob(application.JobID).AllowedActions)
 }
 
 func TestPerformerActionsAfterBookerDeclines(t *testing.T) {

@@ -61,8 +61,11 @@ func saveJob(ctx context.Context, tx *postgres.Tx, job db.Job) error {
 		Lat: job.Lat, Lng: job.Lng, Town: job.Town, TimeZone: job.TimeZone,
 		Title: job.Title, ActKind: job.ActKind, Skill: job.Skill,
 		LocalDate: job.LocalDate, StartTime: job.StartTime, EndTime: job.EndTime, EndsNextDay: job.EndsNextDay,
-		ArrivalTime: job.ArrivalTime, StartsAt: job.StartsAt, EndsAt: job.EndsAt, ApplicationDeadline: job.ApplicationDeadline,
-		FeeMinor: job.FeeMinor, Currency: job.Currency, PaymentTerms: job.PaymentTerms,
+		ArrivalTime:         job.ArrivalTime,
+		StartsAt:            job.StartsAt,
+		EndsAt:              job.EndsAt,
+		ApplicationDeadline: job.ApplicationDeadline,
+		FeeMinor:            job.FeeMinor, Currency: job.Currency, PaymentTerms: job.PaymentTerms,
 		Bring: job.Bring, Notes: job.Notes, DressCode: job.DressCode,
 	})
 	if err != nil {

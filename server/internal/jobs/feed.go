@@ -33,7 +33,11 @@ type feedKey struct {
 
 // SearchJobs returns the jobs that take applications, by venue-local date, then distance, then start.
 // It omits the viewer's own jobs and those of blocked users.
-func (s *Service) SearchJobs(ctx context.Context, viewer auth.Session, params api.SearchJobsParams) (api.JobSummaryPage, error) {
+func (s *Service) SearchJobs(
+	ctx context.Context,
+	viewer auth.Session,
+	params api.SearchJobsParams,
+) (api.JobSummaryPage, error) {
 	if err := validateFilters(params); err != nil {
 		return api.JobSummaryPage{}, err
 	}
@@ -75,17 +79,29 @@ func validateFilters(params api.SearchJobsParams) error {
 	return fieldErrors.Err()
 }
 
-func buildFeedQuery(viewer auth.Session, params api.SearchJobsParams, page postgres.Page[feedKey], now time.Time) db.SearchJobsParams {
+func buildFeedQuery(
+	viewer auth.Session,
+	params api.SearchJobsParams,
+	page postgres.Page[feedKey],
+	now time.Time,
+) db.SearchJobsParams {
 	lat, lng := convert.ValueOr(params.Lat, viewer.Home.Lat), convert.ValueOr(params.Lng, viewer.Home.Lng)
 	radiusKm := float64(convert.ValueOr(params.RadiusKm, viewer.Home.RadiusKm))
 	box := geo.NewBoundingBox(lat, lng, radiusKm)
-	lowerDateBounds := []time.Time{geo.GetLocalDate(now, earliestZone), page.After.Date, convert.ValueOrZero(params.DateFrom).Time}
+	lowerDateBounds := []time.Time{
+		geo.GetLocalDate(now, earliestZone),
+		page.After.Date,
+		convert.ValueOrZero(params.DateFrom).Time,
+	}
 
 	query := db.SearchJobsParams{
 		ViewerID: viewer.UserID, Now: now, RowLimit: page.RowLimit(),
 		Lat: lat, Lng: lng, RadiusKm: radiusKm,
 		MinLat: box.MinLat, MaxLat: box.MaxLat, MinLng: box.MinLng, MaxLng: box.MaxLng,
-		AfterDate: page.After.Date, AfterDistanceKm: page.After.DistanceKm, AfterStartsAt: page.After.StartsAt, AfterID: page.After.ID,
+		AfterDate:       page.After.Date,
+		AfterDistanceKm: page.After.DistanceKm,
+		AfterStartsAt:   page.After.StartsAt,
+		AfterID:         page.After.ID,
 
 		DateFrom:    slices.MaxFunc(lowerDateBounds, time.Time.Compare),
 		MinFeeMinor: convert.ValueOrZero(params.MinFeeMinor),

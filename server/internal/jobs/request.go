@@ -89,7 +89,9 @@ func applySavedVenue(ctx context.Context, tx *postgres.Tx, job *db.Job, request 
 }
 
 func applyVenue(job *db.Job, venue api.JobVenueRequest) {
-	job.VenueName, job.Address, job.AccessNotes = trimText(&venue.Name), trimText(&venue.Address), trimText(venue.AccessNotes)
+	job.VenueName = trimText(&venue.Name)
+	job.Address = trimText(&venue.Address)
+	job.AccessNotes = trimText(venue.AccessNotes)
 	// Unchanged coordinates keep their town, since rounding may have moved them nearer to another.
 	if job.Town != "" && venue.Lat == job.Lat && venue.Lng == job.Lng {
 		return
@@ -100,7 +102,13 @@ func applyVenue(job *db.Job, venue api.JobVenueRequest) {
 }
 
 // saveRequestedVenue adds request.Venue to the booker's venues and links job to it, if request asks for that.
-func saveRequestedVenue(ctx context.Context, tx *postgres.Tx, booker db.User, job *db.Job, request api.JobRequest) error {
+func saveRequestedVenue(
+	ctx context.Context,
+	tx *postgres.Tx,
+	booker db.User,
+	job *db.Job,
+	request api.JobRequest,
+) error {
 	if request.VenueID != nil || !convert.ValueOrZero(request.SaveVenue) {
 		return nil
 	}

@@ -32,7 +32,10 @@ func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 	}
 	for _, act := range acts {
 		err := tx.EraseBookerJobText(ctx, db.EraseBookerJobTextParams{
-			BookerID: userID, ActKind: act.ActKind, Skill: act.Skill, Title: jobmodel.GetActName(act.ActKind, act.Skill),
+			BookerID: userID,
+			ActKind:  act.ActKind,
+			Skill:    act.Skill,
+			Title:    jobmodel.GetActName(act.ActKind, act.Skill),
 		})
 		if err != nil {
 			return fmt.Errorf("erase text of %s jobs: %w", act.ActKind, err)

@@ -46,9 +46,17 @@ func applyTimes(job *db.Job, request api.JobRequest, fieldErrors *apperror.Field
 	case request.ApplicationDeadlineDate != nil && request.ApplicationDeadlineTime != nil:
 		job.ApplicationDeadline = resolveTime(request.ApplicationDeadlineDate.Time, *request.ApplicationDeadlineTime)
 	case request.ApplicationDeadlineDate != nil:
-		fieldErrors.Add("applicationDeadlineTime", api.FieldErrorCodeRequired, "is required with applicationDeadlineDate")
+		fieldErrors.Add(
+			"applicationDeadlineTime",
+			api.FieldErrorCodeRequired,
+			"is required with applicationDeadlineDate",
+		)
 	case request.ApplicationDeadlineTime != nil:
-		fieldErrors.Add("applicationDeadlineDate", api.FieldErrorCodeRequired, "is required with applicationDeadlineTime")
+		fieldErrors.Add(
+			"applicationDeadlineDate",
+			api.FieldErrorCodeRequired,
+			"is required with applicationDeadlineTime",
+		)
 	}
 }
 

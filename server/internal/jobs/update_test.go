@@ -57,7 +57,8 @@ func TestEditJobRequiresVersion(t *testing.T) {
 	booker := servertest.New(t).SignUp()
 	job := booker.CreateJob(servertest.JobOptions{})
 
-	booker.TryEditJob(job.ID, func(r *api.JobRequest) { r.Version = nil }).RequireFieldError("version", api.FieldErrorCodeRequired)
+	response := booker.TryEditJob(job.ID, func(r *api.JobRequest) { r.Version = nil })
+	response.RequireFieldError("version", api.FieldErrorCodeRequired)
 }
 
 func TestRetriedEditIsAppliedOnce(t *testing.T) {
@@ -140,7 +141,8 @@ func TestBookingLocksTerms(t *testing.T) {
 	}
 
 	for path, edit := range editsByPath {
-		refusal := booking.Booker.TryEditJob(booking.JobID, edit).RequireError(http.StatusConflict, api.ErrorCodeJobLocked)
+		refusal := booking.Booker.TryEditJob(booking.JobID, edit).
+			RequireError(http.StatusConflict, api.ErrorCodeJobLocked)
 
 		require.Equal(t, api.FieldErrorCodeLocked, (*refusal.Fields)[path], path)
 	}
@@ -150,7 +152,10 @@ func TestBookingLeavesPracticalDetailsEditable(t *testing.T) {
 	booking := servertest.New(t).CreateBooking(servertest.JobOptions{})
 
 	job := booking.Booker.EditJob(booking.JobID, func(r *api.JobRequest) {
-		r.Notes, r.Bring, r.DressCode, r.Venue.AccessNotes = new("Three sets"), new("A rug"), new("Black tie"), new("Side gate")
+		r.Notes = new("Three sets")
+		r.Bring = new("A rug")
+		r.DressCode = new("Black tie")
+		r.Venue.AccessNotes = new("Side gate")
 	})
 
 	require.Equal(t,

@@ -24,7 +24,12 @@ func TestCreateJobCopiesSavedVenue(t *testing.T) {
 	job := booker.PostJob(newSavedVenueRequest(server, venue.ID))
 
 	require.Equal(t, api.VenueSnapshot{
-		Name: venue.Name, Town: venue.Town, Lat: venue.Lat, Lng: venue.Lng, Address: &venue.Address, AccessNotes: &venue.AccessNotes,
+		Name:        venue.Name,
+		Town:        venue.Town,
+		Lat:         venue.Lat,
+		Lng:         venue.Lng,
+		Address:     &venue.Address,
+		AccessNotes: &venue.AccessNotes,
 	}, job.VenueSnapshot)
 }
 

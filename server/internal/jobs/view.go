@@ -27,7 +27,10 @@ func (s *Service) GetJob(ctx context.Context, viewerID, jobID uuid.UUID) (api.Jo
 	if err != nil {
 		return api.Job{}, postgres.MapNotFound(err)
 	}
-	participations, err := s.database.ListJobParticipations(ctx, db.ListJobParticipationsParams{ViewerID: viewerID, JobIDs: []uuid.UUID{jobID}})
+	participations, err := s.database.ListJobParticipations(ctx, db.ListJobParticipationsParams{
+		ViewerID: viewerID,
+		JobIDs:   []uuid.UUID{jobID},
+	})
 	if err != nil {
 		return api.Job{}, fmt.Errorf("get participation in job %s: %w", jobID, err)
 	}
@@ -61,8 +64,17 @@ func (s *Service) GetJob(ctx context.Context, viewerID, jobID uuid.UUID) (api.Jo
 	return view, nil
 }
 
-func (s *Service) addPerformerFields(ctx context.Context, view api.Job, job db.Job, viewerID uuid.UUID, now time.Time) (api.Job, error) {
-	availability, err := postgres.MapOptional(s.database.GetJobPerformer(ctx, db.GetJobPerformerParams{JobID: job.ID, PerformerID: viewerID}))
+func (s *Service) addPerformerFields(
+	ctx context.Context,
+	view api.Job,
+	job db.Job,
+	viewerID uuid.UUID,
+	now time.Time,
+) (api.Job, error) {
+	availability, err := postgres.MapOptional(s.database.GetJobPerformer(ctx, db.GetJobPerformerParams{
+		JobID:       job.ID,
+		PerformerID: viewerID,
+	}))
 	if err != nil {
 		return api.Job{}, fmt.Errorf("get availability for job %s: %w", job.ID, err)
 	}
@@ -74,7 +86,10 @@ func (s *Service) addPerformerFields(ctx context.Context, view api.Job, job db.J
 		view.ScheduleConflict = new(api.ScheduleConflictUnavailableDate)
 	}
 
-	application, err := s.database.GetViewerApplication(ctx, db.GetViewerApplicationParams{JobID: job.ID, ViewerID: viewerID})
+	application, err := s.database.GetViewerApplication(ctx, db.GetViewerApplicationParams{
+		JobID:    job.ID,
+		ViewerID: viewerID,
+	})
 	if postgres.IsNoRows(err) {
 		view.AllowedActions = listPerformerActions(job, nil, viewerID, now)
 		return view, nil

@@ -124,15 +124,20 @@ func TestReopeningSendsNoAlertToEarlierApplicant(t *testing.T) {
 
 	booking.Performer.CancelBooking(booking.ID)
 
-	require.Equal(t, []api.NotificationType{api.NotificationTypeJobReopened, api.NotificationTypeJobFilled}, listDeliveredTypes(application.Performer))
+	expected := []api.NotificationType{api.NotificationTypeJobReopened, api.NotificationTypeJobFilled}
+	require.Equal(t, expected, listDeliveredTypes(application.Performer))
 }
 
 func TestAlertIsSkipped(t *testing.T) {
 	tests := map[string]func(booker, performer *servertest.User, job api.Job){
 		"after the job is cancelled": func(booker, _ *servertest.User, job api.Job) { booker.CancelJob(job.ID) },
-		"after a block":              func(booker, performer *servertest.User, _ api.Job) { booker.BlockUser(performer.ID) },
-		"after standby ends":         func(_, performer *servertest.User, _ api.Job) { performer.StopStandby() },
-		"on an unavailable date":     func(_, performer *servertest.User, job api.Job) { performer.AddUnavailableDate(job.Date) },
+		"after a block": func(booker, performer *servertest.User, _ api.Job) {
+			booker.BlockUser(performer.ID)
+		},
+		"after standby ends": func(_, performer *servertest.User, _ api.Job) { performer.StopStandby() },
+		"on an unavailable date": func(_, performer *servertest.User, job api.Job) {
+			performer.AddUnavailableDate(job.Date)
+		},
 		"during another booking": func(booker, performer *servertest.User, _ api.Job) {
 			booker.BookPerformer(booker.CreateJob(urgentJob).ID, performer)
 		},

@@ -32,7 +32,8 @@ func (s *Service) StartStandby(ctx context.Context, userID uuid.UUID, request ap
 			return api.User{}, err
 		}
 		standbyUntil := tx.Now.Add(time.Duration(request.DurationHours) * time.Hour)
-		if err := tx.SetStandbyUntil(ctx, db.SetStandbyUntilParams{ID: userID, StandbyUntil: &standbyUntil}); err != nil {
+		err = tx.SetStandbyUntil(ctx, db.SetStandbyUntilParams{ID: userID, StandbyUntil: &standbyUntil})
+		if err != nil {
 			return api.User{}, fmt.Errorf("start standby: %w", err)
 		}
 		if err := tx.EnqueueTask(ctx, standbyAlertsTask{PerformerID: userID}); err != nil {
@@ -61,7 +62,9 @@ func (s *Service) ListUnavailableDates(ctx context.Context, userID uuid.UUID) (a
 	if err != nil {
 		return api.DateList{}, fmt.Errorf("list unavailable dates: %w", err)
 	}
-	return api.DateList{Items: convert.Slice(dates, func(date time.Time) types.Date { return types.Date{Time: date} })}, nil
+	return api.DateList{
+		Items: convert.Slice(dates, func(date time.Time) types.Date { return types.Date{Time: date} }),
+	}, nil
 }
 
 // AddUnavailableDate stops alerts, and offers without an application, for jobs on date.
@@ -76,7 +79,11 @@ func (s *Service) AddUnavailableDate(ctx context.Context, userID uuid.UUID, date
 			return apperror.NewFieldError("date", api.FieldErrorCodeInPast, "must not be before today")
 		}
 		if date.After(today.AddDate(maxUnavailableYearsAhead, 0, 0)) {
-			return apperror.NewFieldError("date", api.FieldErrorCodeTooFarAhead, fmt.Sprintf("must be within %d years", maxUnavailableYearsAhead))
+			return apperror.NewFieldError(
+				"date",
+				api.FieldErrorCodeTooFarAhead,
+				fmt.Sprintf("must be within %d years", maxUnavailableYearsAhead),
+			)
 		}
 		return tx.AddUnavailableDate(ctx, db.AddUnavailableDateParams{UserID: userID, LocalDate: date})
 	})

@@ -28,7 +28,11 @@ type candidateKey struct {
 }
 
 // ListCandidates returns a page of a job's candidates to its booker. A job that is no longer listed has none.
-func (s *Service) ListCandidates(ctx context.Context, bookerID, jobID uuid.UUID, params api.ListCandidatesParams) (api.CandidatePage, error) {
+func (s *Service) ListCandidates(
+	ctx context.Context,
+	bookerID, jobID uuid.UUID,
+	params api.ListCandidatesParams,
+) (api.CandidatePage, error) {
 	now := s.database.Now()
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, candidateKey{})
 	if err != nil {
@@ -77,8 +81,18 @@ func (s *Service) ListCandidates(ctx context.Context, bookerID, jobID uuid.UUID,
 }
 
 // LoadCandidates returns the first limit candidates of each job, in the order of candidateKey.
-func LoadCandidates(ctx context.Context, queries *db.Queries, now time.Time, limit int32, jobIDs ...uuid.UUID) ([]Candidate, error) {
-	candidates, err := queries.ListJobCandidates(ctx, db.ListJobCandidatesParams{JobIDs: jobIDs, Now: now, RowLimit: limit})
+func LoadCandidates(
+	ctx context.Context,
+	queries *db.Queries,
+	now time.Time,
+	limit int32,
+	jobIDs ...uuid.UUID,
+) ([]Candidate, error) {
+	candidates, err := queries.ListJobCandidates(ctx, db.ListJobCandidatesParams{
+		JobIDs:   jobIDs,
+		Now:      now,
+		RowLimit: limit,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list candidates of %d jobs: %w", len(jobIDs), err)
 	}
@@ -86,5 +100,9 @@ func LoadCandidates(ctx context.Context, queries *db.Queries, now time.Time, lim
 }
 
 func getKey(candidate Candidate) candidateKey {
-	return candidateKey{SourceRank: candidate.SourceRank, RatingSum: candidate.RatingSum, PerformerID: candidate.PerformerID}
+	return candidateKey{
+		SourceRank:  candidate.SourceRank,
+		RatingSum:   candidate.RatingSum,
+		PerformerID: candidate.PerformerID,
+	}
 }

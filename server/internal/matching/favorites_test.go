@@ -44,7 +44,8 @@ func TestListFavoritesPagesLatestFirst(t *testing.T) {
 
 	favorites := servertest.ListAllPages[api.UserSummary](user, "/favorites", 2)
 
-	require.Equal(t, expectedIDs, convert.Slice(favorites, func(favorite api.UserSummary) uuid.UUID { return favorite.ID }))
+	actual := convert.Slice(favorites, func(favorite api.UserSummary) uuid.UUID { return favorite.ID })
+	require.Equal(t, expectedIDs, actual)
 }
 
 func TestAddFavoriteRefusesCaller(t *testing.T) {

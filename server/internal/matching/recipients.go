@@ -14,8 +14,14 @@ import (
 
 // The refusals of CheckOfferRecipient. ErrPerformerUnavailable hides its cause, which may be a block.
 var (
-	ErrPerformerUnavailable = apperror.New(api.ErrorCodePerformerUnavailable, "performer cannot receive an offer for the job")
-	ErrBookingOverlap       = apperror.New(api.ErrorCodeBookingOverlap, "performer has a confirmed booking that overlaps the job")
+	ErrPerformerUnavailable = apperror.New(
+		api.ErrorCodePerformerUnavailable,
+		"performer cannot receive an offer for the job",
+	)
+	ErrBookingOverlap = apperror.New(
+		api.ErrorCodeBookingOverlap,
+		"performer has a confirmed booking that overlaps the job",
+	)
 )
 
 // CheckOfferRecipient returns nil if performerID is an active applicant, a standby match, a favorite
@@ -29,7 +35,11 @@ func CheckOfferRecipient(ctx context.Context, tx *postgres.Tx, job db.Job, perfo
 		return fmt.Errorf("get performer %s for job %s: %w", performerID, job.ID, err)
 	}
 	if !performer.IsApplicant {
-		isCandidate, err := tx.IsJobCandidate(ctx, db.IsJobCandidateParams{JobID: job.ID, PerformerID: performerID, Now: tx.Now})
+		isCandidate, err := tx.IsJobCandidate(ctx, db.IsJobCandidateParams{
+			JobID:       job.ID,
+			PerformerID: performerID,
+			Now:         tx.Now,
+		})
 		if err != nil {
 			return fmt.Errorf("check candidate %s for job %s: %w", performerID, job.ID, err)
 		}

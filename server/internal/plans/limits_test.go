@@ -58,7 +58,11 @@ func TestOfferWithoutApplicationDoesNotCountTowardLimit(t *testing.T) {
 
 	booker.CreateOffer(booker.CreateJob(servertest.JobOptions{}).ID, performer.ID)
 
-	require.Contains(t, performer.GetPlan().Limits, api.PlanLimit{Name: api.LimitNameActiveApplications, FreeLimit: 3, Usage: 0})
+	require.Contains(t, performer.GetPlan().Limits, api.PlanLimit{
+		Name:      api.LimitNameActiveApplications,
+		FreeLimit: 3,
+		Usage:     0,
+	})
 }
 
 func TestFreePlanRefusesThirdOpenJob(t *testing.T) {
@@ -108,7 +112,9 @@ func TestFreePlanRefusesStandby(t *testing.T) {
 func TestConcurrentJobsCannotPassLimit(t *testing.T) {
 	booker := servertest.New(t).SignUp()
 
-	countByStatus := servertest.RunConcurrently(20, func(int) *servertest.Response { return booker.TryCreateJob(servertest.JobOptions{}) })
+	countByStatus := servertest.RunConcurrently(20, func(int) *servertest.Response {
+		return booker.TryCreateJob(servertest.JobOptions{})
+	})
 
 	require.Equal(t, map[int]int{http.StatusCreated: 2, http.StatusPaymentRequired: 18}, countByStatus)
 }
@@ -116,7 +122,9 @@ func TestConcurrentJobsCannotPassLimit(t *testing.T) {
 func TestConcurrentVenuesCannotPassLimit(t *testing.T) {
 	owner := servertest.New(t).SignUp()
 
-	countByStatus := servertest.RunConcurrently(20, func(int) *servertest.Response { return owner.TryPostVenue(servertest.NewVenueRequest()) })
+	countByStatus := servertest.RunConcurrently(20, func(int) *servertest.Response {
+		return owner.TryPostVenue(servertest.NewVenueRequest())
+	})
 
 	require.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusPaymentRequired: 19}, countByStatus)
 }

@@ -32,7 +32,10 @@ func (v *failingVerifier) VerifyReceipt(ctx context.Context, receipt string) (pl
 
 func withStoreOutageAfter(successCount int64) servertest.Option {
 	return servertest.WithDependencies(func(dependencies *server.Dependencies) {
-		dependencies.ReceiptVerifier = &failingVerifier{ReceiptVerifier: dependencies.ReceiptVerifier, successCount: successCount}
+		dependencies.ReceiptVerifier = &failingVerifier{
+			ReceiptVerifier: dependencies.ReceiptVerifier,
+			successCount:    successCount,
+		}
 	})
 }
 
@@ -53,7 +56,8 @@ func TestRestoringOwnReceiptKeepsPlan(t *testing.T) {
 }
 
 func TestInvalidReceiptIsRefused(t *testing.T) {
-	servertest.New(t).SignUp().TrySubmitReceipt("pro").RequireError(http.StatusUnprocessableEntity, api.ErrorCodeReceiptInvalid)
+	response := servertest.New(t).SignUp().TrySubmitReceipt("pro")
+	response.RequireError(http.StatusUnprocessableEntity, api.ErrorCodeReceiptInvalid)
 }
 
 func TestReceiptOfAnotherAccountIsRefused(t *testing.T) {
@@ -61,7 +65,8 @@ func TestReceiptOfAnotherAccountIsRefused(t *testing.T) {
 	owner := testServer.SignUp()
 	owner.UpgradePlan()
 
-	testServer.SignUp().TrySubmitReceipt(owner.NewReceipt(api.PlanPro)).RequireError(http.StatusConflict, api.ErrorCodeReceiptInUse)
+	response := testServer.SignUp().TrySubmitReceipt(owner.NewReceipt(api.PlanPro))
+	response.RequireError(http.StatusConflict, api.ErrorCodeReceiptInUse)
 }
 
 func TestConcurrentAccountsCannotShareReceipt(t *testing.T) {
@@ -69,7 +74,9 @@ func TestConcurrentAccountsCannotShareReceipt(t *testing.T) {
 	users := []*servertest.User{testServer.SignUp(), testServer.SignUp(), testServer.SignUp()}
 	receipt := users[0].NewReceipt(api.PlanPro)
 
-	countByStatus := servertest.RunConcurrently(len(users), func(index int) *servertest.Response { return users[index].TrySubmitReceipt(receipt) })
+	countByStatus := servertest.RunConcurrently(len(users), func(index int) *servertest.Response {
+		return users[index].TrySubmitReceipt(receipt)
+	})
 
 	require.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 2}, countByStatus)
 }
@@ -87,13 +94,15 @@ func TestReceiptOfDeletedAccountCanBeRestored(t *testing.T) {
 func TestSubmitReceiptIsUnavailableWithoutProvider(t *testing.T) {
 	user := servertest.New(t, servertest.WithoutProviders()).SignUp()
 
-	user.TrySubmitReceipt(user.NewReceipt(api.PlanPro)).RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
+	response := user.TrySubmitReceipt(user.NewReceipt(api.PlanPro))
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 }
 
 func TestSubmitReceiptIsUnavailableDuringStoreOutage(t *testing.T) {
 	user := servertest.New(t, withStoreOutageAfter(0)).SignUp()
 
-	user.TrySubmitReceipt(user.NewReceipt(api.PlanPro)).RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
+	response := user.TrySubmitReceipt(user.NewReceipt(api.PlanPro))
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 }
 
 func TestSubscriptionRenewsAtExpiry(t *testing.T) {

@@ -14,7 +14,11 @@ import (
 
 const defaultPageSize = 20
 
-var errInvalidCursor = apperror.NewFieldError("cursor", api.FieldErrorCodeInvalid, "must be the nextCursor of a previous page")
+var errInvalidCursor = apperror.NewFieldError(
+	"cursor",
+	api.FieldErrorCodeInvalid,
+	"must be the nextCursor of a previous page",
+)
 
 // TimeKey is the sort key of a list ordered by a timestamp and then by id.
 type TimeKey struct {

@@ -12,7 +12,9 @@ import (
 )
 
 func encodeCursor(key postgres.TimeKey) *string {
-	_, cursor := postgres.TrimPage(postgres.Page[postgres.TimeKey]{Size: 1}, []int{1, 2}, func(int) postgres.TimeKey { return key })
+	_, cursor := postgres.TrimPage(postgres.Page[postgres.TimeKey]{Size: 1}, []int{1, 2}, func(int) postgres.TimeKey {
+		return key
+	})
 	return cursor
 }
 
@@ -34,7 +36,10 @@ func TestExactlyFullLastPageHasNoCursor(t *testing.T) {
 
 // Any cursor is either refused as invalid input or has a key that survives a round trip.
 func FuzzParsePage(f *testing.F) {
-	f.Add(*encodeCursor(postgres.TimeKey{Time: time.Date(2027, time.June, 1, 12, 0, 0, 123456000, time.UTC), ID: uuid.Max}))
+	f.Add(*encodeCursor(postgres.TimeKey{
+		Time: time.Date(2027, time.June, 1, 12, 0, 0, 123456000, time.UTC),
+		ID:   uuid.Max,
+	}))
 	f.Add("bnVsbA") // null
 	f.Add("page 2")
 	f.Fuzz(func(t *testing.T, cursor string) {

@@ -20,7 +20,9 @@ func newJobEvent(userID uuid.UUID) realtime.Event {
 
 func publishEvents(t *testing.T, server *servertest.Server, events ...realtime.Event) {
 	t.Helper()
-	err := server.Database.RunTx(t.Context(), func(tx *postgres.Tx) error { return realtime.Publish(t.Context(), tx, events...) })
+	err := server.Database.RunTx(t.Context(), func(tx *postgres.Tx) error {
+		return realtime.Publish(t.Context(), tx, events...)
+	})
 	require.NoError(t, err)
 }
 

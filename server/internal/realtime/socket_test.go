@@ -72,7 +72,10 @@ func TestInvalidFrameIsRejectedAndLeavesSocketOpen(t *testing.T) {
 func TestRejectionOfMalformedFrameCarriesItsID(t *testing.T) {
 	socket, messageID := servertest.New(t).SignUp().ConnectSocket(), uuid.New()
 
-	rejection := socket.RequireRejection(`{"type":"message.send","threadId":"1","id":"`+messageID.String()+`"}`, api.ErrorCodeInvalidFrame)
+	rejection := socket.RequireRejection(
+		`{"type":"message.send","threadId":"1","id":"`+messageID.String()+`"}`,
+		api.ErrorCodeInvalidFrame,
+	)
 
 	require.Equal(t, &messageID, rejection.ID)
 }

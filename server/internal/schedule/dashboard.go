@@ -31,15 +31,25 @@ func (s *Service) GetDashboard(ctx context.Context, bookerID uuid.UUID) (api.Das
 	if err != nil {
 		return api.Dashboard{}, fmt.Errorf("list active jobs: %w", err)
 	}
-	activeJobs, err := s.loadItems(ctx, bookerID, convert.Slice(rows, func(row db.ListActiveBookerEntriesRow) entry { return entry(row) }))
+	activeJobs, err := s.loadItems(
+		ctx,
+		bookerID,
+		convert.Slice(rows, func(row db.ListActiveBookerEntriesRow) entry { return entry(row) }),
+	)
 	if err != nil {
 		return api.Dashboard{}, err
 	}
-	recentJobs, err := s.database.ListRecentDistinctJobs(ctx, db.ListRecentDistinctJobsParams{BookerID: bookerID, RowLimit: maxRecentJobCount})
+	recentJobs, err := s.database.ListRecentDistinctJobs(ctx, db.ListRecentDistinctJobsParams{
+		BookerID: bookerID,
+		RowLimit: maxRecentJobCount,
+	})
 	if err != nil {
 		return api.Dashboard{}, fmt.Errorf("list recent jobs: %w", err)
 	}
-	return s.addHighlight(ctx, api.Dashboard{ActiveJobs: activeJobs, RecentJobs: convert.Slice(recentJobs, jobmodel.ToSummary)})
+	return s.addHighlight(ctx, api.Dashboard{
+		ActiveJobs: activeJobs,
+		RecentJobs: convert.Slice(recentJobs, jobmodel.ToSummary),
+	})
 }
 
 // addHighlight highlights the soonest open job that has an applicant or a candidate, if there is one.
@@ -55,7 +65,9 @@ func (s *Service) addHighlight(ctx context.Context, dashboard api.Dashboard) (ap
 	}
 
 	for _, item := range openJobs {
-		hasCandidate := slices.ContainsFunc(firstCandidates, func(candidate matching.Candidate) bool { return candidate.JobID == item.Job.ID })
+		hasCandidate := slices.ContainsFunc(firstCandidates, func(candidate matching.Candidate) bool {
+			return candidate.JobID == item.Job.ID
+		})
 		if item.ApplicantCount > 0 || hasCandidate {
 			dashboard.Highlight, err = s.buildHighlight(ctx, item)
 			return dashboard, err
@@ -70,7 +82,10 @@ func (s *Service) buildHighlight(ctx context.Context, item api.ScheduleItem) (*a
 		return nil, err
 	}
 	highlight := &api.DashboardHighlight{Job: item.Job, ApplicantCount: item.ApplicantCount}
-	performerIDs, err := s.database.ListJobApplicantIDs(ctx, db.ListJobApplicantIDsParams{JobID: item.Job.ID, RowLimit: maxHighlightPerformerCount})
+	performerIDs, err := s.database.ListJobApplicantIDs(ctx, db.ListJobApplicantIDsParams{
+		JobID:    item.Job.ID,
+		RowLimit: maxHighlightPerformerCount,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list applicants of job %s: %w", item.Job.ID, err)
 	}

@@ -15,7 +15,8 @@ import (
 func TestDashboardIgnoresPerformerItems(t *testing.T) {
 	performer := servertest.New(t).CreateBooking(servertest.JobOptions{}).Performer
 
-	require.Equal(t, api.Dashboard{ActiveJobs: []api.ScheduleItem{}, RecentJobs: []api.JobSummary{}}, performer.GetDashboard())
+	expected := api.Dashboard{ActiveJobs: []api.ScheduleItem{}, RecentJobs: []api.JobSummary{}}
+	require.Equal(t, expected, performer.GetDashboard())
 }
 
 func TestDashboardListsActiveJobsSoonestFirst(t *testing.T) {
@@ -23,7 +24,8 @@ func TestDashboardListsActiveJobsSoonestFirst(t *testing.T) {
 	open := booking.Booker.CreateJob(servertest.JobOptions{StartOffset: 24 * time.Hour})
 	booking.Booker.CancelJob(booking.Booker.CreateJob(servertest.JobOptions{}).ID)
 
-	require.Equal(t, []uuid.UUID{open.ID, booking.JobID}, convert.Slice(booking.Booker.GetDashboard().ActiveJobs, getJobID))
+	expected := []uuid.UUID{open.ID, booking.JobID}
+	require.Equal(t, expected, convert.Slice(booking.Booker.GetDashboard().ActiveJobs, getJobID))
 }
 
 func TestHighlightSkipsJobWithNobodyToOffer(t *testing.T) {
@@ -67,13 +69,18 @@ func TestHighlightShowsThreePerformersWithApplicantsFirst(t *testing.T) {
 func TestRecentJobsHoldLatestOfEachTitleAndVenue(t *testing.T) {
 	booker := servertest.New(t).SignUp()
 	createCancelledJob := func(actKind api.ActKind, startOffset time.Duration) uuid.UUID {
-		return booker.CancelJob(booker.CreateJob(servertest.JobOptions{ActKind: actKind, StartOffset: startOffset}).ID).ID
+		return booker.CancelJob(
+			booker.CreateJob(servertest.JobOptions{ActKind: actKind, StartOffset: startOffset}).ID,
+		).ID
 	}
 	createCancelledJob(api.ActKindDj, time.Hour)
-	hostJobID, latestDJJobID := createCancelledJob(api.ActKindHost, 2*time.Hour), createCancelledJob(api.ActKindDj, 3*time.Hour)
+	hostJobID := createCancelledJob(api.ActKindHost, 2*time.Hour)
+	latestDJJobID := createCancelledJob(api.ActKindDj, 3*time.Hour)
 	booker.CreateJob(servertest.JobOptions{})
 
-	recentJobIDs := convert.Slice(booker.GetDashboard().RecentJobs, func(job api.JobSummary) uuid.UUID { return job.ID })
+	recentJobIDs := convert.Slice(booker.GetDashboard().RecentJobs, func(job api.JobSummary) uuid.UUID {
+		return job.ID
+	})
 
 	require.Equal(t, []uuid.UUID{latestDJJobID, hostJobID}, recentJobIDs)
 }

@@ -19,7 +19,11 @@ import (
 
 // activeStatuses are listed first, in this order.
 var activeStatuses = convert.Strings[string]([]api.ScheduleStatus{
-	api.ScheduleStatusOffered, api.ScheduleStatusDisputed, api.ScheduleStatusBooked, api.ScheduleStatusOpen, api.ScheduleStatusApplied,
+	api.ScheduleStatusOffered,
+	api.ScheduleStatusDisputed,
+	api.ScheduleStatusBooked,
+	api.ScheduleStatusOpen,
+	api.ScheduleStatusApplied,
 })
 
 // Service reads schedules.
@@ -46,7 +50,11 @@ func NewService(database *postgres.Database) *Service {
 }
 
 // ListSchedule returns the active items by status and start, and then the rest, latest start first.
-func (s *Service) ListSchedule(ctx context.Context, userID uuid.UUID, params api.ListScheduleParams) (api.ScheduleItemPage, error) {
+func (s *Service) ListSchedule(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ListScheduleParams,
+) (api.ScheduleItemPage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, entryKey{})
 	if err != nil {
 		return api.ScheduleItemPage{}, err
@@ -71,7 +79,11 @@ func (s *Service) ListSchedule(ctx context.Context, userID uuid.UUID, params api
 func (s *Service) ListMonth(ctx context.Context, userID uuid.UUID, month string) (api.ScheduleItemList, error) {
 	firstDate, err := time.Parse("2006-01", month)
 	if err != nil {
-		return api.ScheduleItemList{}, apperror.NewFieldError("month", api.FieldErrorCodeInvalid, "must have the format YYYY-MM")
+		return api.ScheduleItemList{}, apperror.NewFieldError(
+			"month",
+			api.FieldErrorCodeInvalid,
+			"must have the format YYYY-MM",
+		)
 	}
 	rows, err := s.database.ListScheduleEntriesByDate(ctx, db.ListScheduleEntriesByDateParams{
 		UserID: userID, DateFrom: firstDate, DateBefore: firstDate.AddDate(0, 1, 0),
@@ -79,7 +91,11 @@ func (s *Service) ListMonth(ctx context.Context, userID uuid.UUID, month string)
 	if err != nil {
 		return api.ScheduleItemList{}, fmt.Errorf("list schedule entries of %s: %w", month, err)
 	}
-	items, err := s.loadItems(ctx, userID, convert.Slice(rows, func(row db.ListScheduleEntriesByDateRow) entry { return entry(row) }))
+	items, err := s.loadItems(
+		ctx,
+		userID,
+		convert.Slice(rows, func(row db.ListScheduleEntriesByDateRow) entry { return entry(row) }),
+	)
 	return api.ScheduleItemList{Items: items}, err
 }
 

@@ -29,7 +29,11 @@ func NewService(database *postgres.Database) *Service {
 }
 
 // ListVenues returns the owner's venues, oldest first.
-func (s *Service) ListVenues(ctx context.Context, ownerID uuid.UUID, params api.ListVenuesParams) (api.VenuePage, error) {
+func (s *Service) ListVenues(
+	ctx context.Context,
+	ownerID uuid.UUID,
+	params api.ListVenuesParams,
+) (api.VenuePage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.OldestFirst)
 	if err != nil {
 		return api.VenuePage{}, err
@@ -95,7 +99,11 @@ func InsertVenue(ctx context.Context, tx *postgres.Tx, owner db.User, request ap
 }
 
 // UpdateVenue replaces a venue's details. Jobs keep their own snapshots.
-func (s *Service) UpdateVenue(ctx context.Context, ownerID, venueID uuid.UUID, request api.VenueRequest) (api.Venue, error) {
+func (s *Service) UpdateVenue(
+	ctx context.Context,
+	ownerID, venueID uuid.UUID,
+	request api.VenueRequest,
+) (api.Venue, error) {
 	venue, err := s.database.GetVenue(ctx, db.GetVenueParams{ID: venueID, OwnerID: ownerID})
 	if err != nil {
 		return api.Venue{}, postgres.MapNotFound(err)
