@@ -1,10 +1,13 @@
 version: '2'
 
 formatters:
-  enable: [gofmt, gci]
+  enable: [gofmt, gci, golines]
   settings:
     gci:
       sections: [standard, default, localmodule]
+    golines:
+      max-len: 120
+      reformat-tags: false
 
 linters:
   default: standard

@@ -5,7 +5,7 @@ UPDATE users SET suspended_at = coalesce(suspended_at, @now::timestamptz), stand
 UPDATE users SET suspended_at = NULL WHERE id = @id;
 
 -- name: AnonymizeUser :exec
--- Package payments clears the payout columns once no release is outstanding.
+-- ErasePayoutAccount clears the payout columns once no release is outstanding.
 UPDATE users
 SET email = NULL, phone = NULL, password_hash = NULL, display_name = @display_name, dob = NULL,
     roles = '{}', act_kinds = '{}', skills = '{}', bio = '', recording_urls = '{}', photo_id = NULL,
@@ -25,7 +25,8 @@ WITH records AS (
     UNION ALL SELECT 'venues', to_jsonb(t) FROM venues t WHERE t.owner_id = @user_id
     UNION ALL SELECT 'jobs', to_jsonb(t) FROM jobs t WHERE t.booker_id = @user_id
     UNION ALL SELECT 'job_alerts', to_jsonb(t) FROM job_alerts t WHERE t.performer_id = @user_id
-    UNION ALL SELECT 'applications', to_jsonb(t) FROM applications t WHERE t.performer_id = @user_id AND t.initiated_by = 'performer'
+    UNION ALL SELECT 'applications', to_jsonb(t) FROM applications t
+        WHERE t.performer_id = @user_id AND t.initiated_by = 'performer'
     UNION ALL SELECT 'offers', to_jsonb(t) FROM offers t WHERE t.performer_id = @user_id
     UNION ALL SELECT 'offers', to_jsonb(t) FROM offers t JOIN jobs ON jobs.id = t.job_id WHERE jobs.booker_id = @user_id
     UNION ALL SELECT 'offer_queue_entries', to_jsonb(t) FROM offer_queue_entries t WHERE t.booking_id IN (
@@ -33,8 +34,10 @@ WITH records AS (
     )
     UNION ALL SELECT 'bookings', to_jsonb(t) FROM bookings t WHERE t.booker_id = @user_id OR t.performer_id = @user_id
     UNION ALL SELECT 'disputes', to_jsonb(t) FROM disputes t
-        JOIN bookings ON bookings.id = t.booking_id WHERE bookings.booker_id = @user_id OR bookings.performer_id = @user_id
-    UNION ALL SELECT 'payments', to_jsonb(t) - 'failure_reason' FROM payments t WHERE t.payer_id = @user_id OR t.payee_id = @user_id
+        JOIN bookings ON bookings.id = t.booking_id
+        WHERE bookings.booker_id = @user_id OR bookings.performer_id = @user_id
+    UNION ALL SELECT 'payments', to_jsonb(t) - 'failure_reason' FROM payments t
+        WHERE t.payer_id = @user_id OR t.payee_id = @user_id
     UNION ALL SELECT 'ratings', to_jsonb(t) FROM ratings t WHERE t.from_id = @user_id OR t.to_id = @user_id
     UNION ALL SELECT 'favorites', to_jsonb(t) FROM favorites t WHERE t.user_id = @user_id
     UNION ALL SELECT 'unavailable_dates', to_jsonb(t) FROM unavailable_dates t WHERE t.user_id = @user_id
@@ -48,7 +51,8 @@ WITH records AS (
 )
 SELECT (
     jsonb_build_object('account', to_jsonb(users) - 'password_hash')
-    || (SELECT coalesce(jsonb_object_agg(kind, items), '{}') FROM (SELECT kind, jsonb_agg(record) AS items FROM records GROUP BY kind) AS kinds)
+    || (SELECT coalesce(jsonb_object_agg(kind, items), '{}')
+        FROM (SELECT kind, jsonb_agg(record) AS items FROM records GROUP BY kind) AS kinds)
 )::jsonb AS data
 FROM users
 WHERE users.id = @user_id;

@@ -10,7 +10,8 @@ SELECT row_to_json(reports) FROM reports WHERE resolved_at IS NULL ORDER BY crea
 
 -- name: ListUnresolvedDisputesAsJSON :many
 SELECT row_to_json(unresolved) FROM (
-    SELECT disputes.*, bookings.job_id, bookings.booker_id, bookings.performer_id, bookings.fee_minor, bookings.currency,
+    SELECT disputes.*, bookings.job_id, bookings.booker_id, bookings.performer_id,
+        bookings.fee_minor, bookings.currency,
         bookings.starts_at, bookings.en_route_at
     FROM disputes
     JOIN bookings ON bookings.id = disputes.booking_id

@@ -16,7 +16,10 @@ INSERT INTO applications (id, job_id, performer_id, initiated_by, message, statu
 VALUES (gen_random_uuid(), @job_id, @performer_id, 'booker', '', @status, @decline_reason, @created_at)
 ON CONFLICT (job_id, performer_id) DO UPDATE
 SET status = excluded.status, decline_reason = excluded.decline_reason,
-    initiated_by = CASE WHEN applications.status = 'applied' THEN applications.initiated_by ELSE excluded.initiated_by END;
+    initiated_by = CASE
+        WHEN applications.status = 'applied' THEN applications.initiated_by
+        ELSE excluded.initiated_by
+    END;
 
 -- name: SetApplicationStatus :exec
 UPDATE applications SET status = @status WHERE job_id = @job_id AND performer_id = @performer_id;
@@ -33,7 +36,8 @@ RETURNING performer_id;
 
 -- name: ListDisplacedApplicantIDs :many
 SELECT applications.performer_id FROM applications
-JOIN job_performers ON job_performers.job_id = applications.job_id AND job_performers.performer_id = applications.performer_id
+JOIN job_performers ON job_performers.job_id = applications.job_id
+    AND job_performers.performer_id = applications.performer_id
 WHERE applications.job_id = @job_id AND applications.decline_reason = 'job_filled'
     AND NOT job_performers.has_overlapping_booking;
 
@@ -42,10 +46,12 @@ WHERE applications.job_id = @job_id AND applications.decline_reason = 'job_fille
 SELECT sqlc.embed(applications), offers.status AS latest_offer_status,
     coalesce(job_performers.has_overlapping_booking, false)::boolean AS has_overlapping_booking,
     EXISTS (
-        SELECT FROM favorites WHERE favorites.user_id = @booker_id AND favorites.performer_id = applications.performer_id
+        SELECT FROM favorites
+        WHERE favorites.user_id = @booker_id AND favorites.performer_id = applications.performer_id
     ) AS is_favorite
 FROM applications
-LEFT JOIN job_performers ON job_performers.job_id = applications.job_id AND job_performers.performer_id = applications.performer_id
+LEFT JOIN job_performers
+    ON job_performers.job_id = applications.job_id AND job_performers.performer_id = applications.performer_id
 LEFT JOIN offers ON offers.id = (
     SELECT latest.id FROM offers AS latest
     WHERE latest.performer_id = applications.performer_id AND latest.job_id = applications.job_id

@@ -9,9 +9,11 @@ SELECT * FROM bookings WHERE job_id = @job_id AND status <> 'cancelled';
 
 -- name: CreateBooking :one
 INSERT INTO bookings (
-    id, job_id, booker_id, performer_id, payment_id, fee_minor, currency, starts_at, ends_at, next_reminder_at, created_at
+    id, job_id, booker_id, performer_id, payment_id, fee_minor, currency, starts_at, ends_at,
+    next_reminder_at, created_at
 ) VALUES (
-    @id, @job_id, @booker_id, @performer_id, @payment_id, @fee_minor, @currency, @starts_at, @ends_at, @next_reminder_at, @created_at
+    @id, @job_id, @booker_id, @performer_id, @payment_id, @fee_minor, @currency, @starts_at,
+    @ends_at, @next_reminder_at, @created_at
 )
 RETURNING *;
 
@@ -19,7 +21,8 @@ RETURNING *;
 UPDATE bookings SET status = 'completed' WHERE id = @id;
 
 -- name: SetBookingCancelled :exec
-UPDATE bookings SET status = 'cancelled', cancelled_by = @cancelled_by, cancelled_at = @cancelled_at::timestamptz WHERE id = @id;
+UPDATE bookings SET status = 'cancelled', cancelled_by = @cancelled_by, cancelled_at = @cancelled_at::timestamptz
+WHERE id = @id;
 
 -- name: SetSuggestedPerformer :exec
 UPDATE bookings SET suggested_performer_id = @performer_id::uuid WHERE id = @id;
@@ -37,7 +40,8 @@ JOIN jobs ON jobs.id = bookings.job_id
 WHERE bookings.id IN (
     (
         SELECT booked.id FROM bookings AS booked
-        WHERE booked.booker_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR booked.status = sqlc.narg(status))
+        WHERE booked.booker_id = @user_id
+            AND (sqlc.narg(status)::booking_status IS NULL OR booked.status = sqlc.narg(status))
             AND (booked.starts_at, booked.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY booked.starts_at DESC, booked.id DESC
         LIMIT @row_limit
@@ -45,7 +49,8 @@ WHERE bookings.id IN (
     UNION ALL
     (
         SELECT performed.id FROM bookings AS performed
-        WHERE performed.performer_id = @user_id AND (sqlc.narg(status)::booking_status IS NULL OR performed.status = sqlc.narg(status))
+        WHERE performed.performer_id = @user_id
+            AND (sqlc.narg(status)::booking_status IS NULL OR performed.status = sqlc.narg(status))
             AND (performed.starts_at, performed.id) < (@after_time::timestamptz, @after_id::uuid)
         ORDER BY performed.starts_at DESC, performed.id DESC
         LIMIT @row_limit
@@ -74,7 +79,8 @@ INSERT INTO disputes (booking_id, reason, description, deadline_at, created_at)
 VALUES (@booking_id, @reason, @description, @deadline_at, @created_at);
 
 -- name: SetDisputeContested :exec
-UPDATE disputes SET status = 'contested', response = @response, deadline_at = @deadline_at WHERE booking_id = @booking_id;
+UPDATE disputes SET status = 'contested', response = @response, deadline_at = @deadline_at
+WHERE booking_id = @booking_id;
 
 -- name: SetDisputeStatus :exec
 UPDATE disputes SET status = @status WHERE booking_id = @booking_id;

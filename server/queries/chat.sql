@@ -32,7 +32,8 @@ JOIN threads ON threads.id = thread_members.thread_id
 JOIN jobs ON jobs.id = threads.job_id
 LEFT JOIN applications ON applications.job_id = jobs.id AND applications.performer_id = threads.performer_id
 LEFT JOIN offers ON offers.job_id = jobs.id AND offers.performer_id = threads.performer_id AND offers.status = 'pending'
-LEFT JOIN bookings ON bookings.job_id = jobs.id AND bookings.performer_id = threads.performer_id AND bookings.status <> 'cancelled'
+LEFT JOIN bookings ON bookings.job_id = jobs.id AND bookings.performer_id = threads.performer_id
+    AND bookings.status <> 'cancelled'
 WHERE thread_members.thread_id = ANY(@thread_ids::uuid[]) AND thread_members.user_id = @user_id
 ORDER BY threads.updated_at DESC, threads.id DESC;
 
@@ -48,11 +49,13 @@ SET booker_unread_count = CASE
         WHEN booker_id = @user_id THEN least(booker_unread_count, remaining.message_count) ELSE booker_unread_count
     END,
     performer_unread_count = CASE
-        WHEN performer_id = @user_id THEN least(performer_unread_count, remaining.message_count) ELSE performer_unread_count
+        WHEN performer_id = @user_id THEN least(performer_unread_count, remaining.message_count)
+        ELSE performer_unread_count
     END
 FROM remaining
 WHERE threads.id = @id
-RETURNING (CASE WHEN booker_id = @user_id THEN booker_unread_count ELSE performer_unread_count END)::integer AS unread_count;
+RETURNING (CASE WHEN booker_id = @user_id THEN booker_unread_count
+    ELSE performer_unread_count END)::integer AS unread_count;
 
 -- name: ClearUserThreadUnreadCounts :exec
 UPDATE threads SET booker_unread_count = 0, performer_unread_count = 0
@@ -69,12 +72,14 @@ WITH advanced AS (
         performer_unread_count = performer_unread_count
             + (sqlc.narg(event_type)::text IS NULL AND performer_id <> @sender_id::uuid)::integer
     WHERE threads.id IN (
-        SELECT locked.id FROM threads AS locked WHERE locked.id = ANY(@thread_ids::uuid[]) ORDER BY locked.id FOR NO KEY UPDATE
+        SELECT locked.id FROM threads AS locked
+        WHERE locked.id = ANY(@thread_ids::uuid[]) ORDER BY locked.id FOR NO KEY UPDATE
     )
     RETURNING *
 ), inserted AS (
     INSERT INTO messages (id, thread_id, sequence, sender_id, text, photo_id, event_type, fee_minor, sent_at)
-    SELECT coalesce(sqlc.narg(id)::uuid, gen_random_uuid()), advanced.id, advanced.last_sequence, @sender_id::uuid, @text::text,
+    SELECT coalesce(sqlc.narg(id)::uuid, gen_random_uuid()), advanced.id, advanced.last_sequence,
+        @sender_id::uuid, @text::text,
         sqlc.narg(photo_id)::uuid, sqlc.narg(event_type)::text, sqlc.narg(fee_minor)::bigint, advanced.updated_at
     FROM advanced
     RETURNING messages.id, messages.thread_id
@@ -95,7 +100,8 @@ LIMIT @row_limit;
 -- name: ListLastMessages :many
 SELECT * FROM message_details
 WHERE id = ANY(ARRAY(
-    SELECT (SELECT messages.id FROM messages WHERE messages.thread_id = threads.id ORDER BY messages.sequence DESC LIMIT 1)
+    SELECT (SELECT messages.id FROM messages
+        WHERE messages.thread_id = threads.id ORDER BY messages.sequence DESC LIMIT 1)
     FROM threads
     WHERE threads.id = ANY(@thread_ids::uuid[])
 ));

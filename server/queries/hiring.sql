@@ -30,7 +30,8 @@ WHERE disputes.status IN ('open', 'contested') AND disputes.deadline_at <= @now;
 -- Locks the unfinished jobs that the user posted, applied for or is queued for.
 SELECT jobs.id FROM jobs
 WHERE jobs.status IN ('open', 'offered', 'booked') AND jobs.id IN (
-    SELECT posted.id FROM jobs AS posted WHERE posted.booker_id = @user_id AND posted.status IN ('open', 'offered', 'booked')
+    SELECT posted.id FROM jobs AS posted
+    WHERE posted.booker_id = @user_id AND posted.status IN ('open', 'offered', 'booked')
     UNION ALL
     SELECT applications.job_id FROM applications WHERE applications.performer_id = @user_id
     UNION ALL

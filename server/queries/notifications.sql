@@ -47,7 +47,8 @@ SELECT
         SELECT count(*) FROM notifications WHERE notifications.user_id = @user_id AND NOT notifications.read
     )::integer AS notification_count,
     (
-        SELECT coalesce(sum(unread_count), 0) FROM thread_members WHERE thread_members.user_id = @user_id AND unread_count > 0
+        SELECT coalesce(sum(unread_count), 0) FROM thread_members
+        WHERE thread_members.user_id = @user_id AND unread_count > 0
     )::integer AS message_count;
 
 -- name: DeleteUserNotifications :exec

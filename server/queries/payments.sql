@@ -61,7 +61,8 @@ UPDATE users
 SET payout_last_four = NULL,
     payout_account_id = CASE WHEN EXISTS (
         SELECT FROM payments
-        WHERE payments.payee_id = users.id AND payments.status = 'held' AND payments.settlement_type IS DISTINCT FROM 'refund'
+        WHERE payments.payee_id = users.id AND payments.status = 'held'
+            AND payments.settlement_type IS DISTINCT FROM 'refund'
     ) THEN users.payout_account_id END
 WHERE users.id = @id;
 

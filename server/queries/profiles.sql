@@ -49,11 +49,13 @@ WHERE users.id = ANY(@ids::uuid[]);
 -- name: GetVisibleProfile :one
 -- A block hides the profile, except between the two parties of a confirmed booking.
 SELECT users.roles, users.bio, users.recording_urls, users.created_at,
-    EXISTS (SELECT FROM favorites WHERE favorites.user_id = @viewer_id AND favorites.performer_id = users.id) AS is_favorite
+    EXISTS (SELECT FROM favorites
+        WHERE favorites.user_id = @viewer_id AND favorites.performer_id = users.id) AS is_favorite
 FROM users
 WHERE users.id = @id AND users.deleted_at IS NULL AND users.suspended_at IS NULL
     AND (
-        NOT EXISTS (SELECT FROM block_pairs WHERE block_pairs.user_id = @viewer_id AND block_pairs.other_user_id = users.id)
+        NOT EXISTS (SELECT FROM block_pairs
+            WHERE block_pairs.user_id = @viewer_id AND block_pairs.other_user_id = users.id)
         OR EXISTS (
             SELECT FROM bookings
             WHERE bookings.status = 'confirmed'

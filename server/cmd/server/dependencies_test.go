@@ -53,7 +53,9 @@ func (s *smtpSession) Data(reader io.Reader) error {
 func startInstanceWithSMTP(t *testing.T, tlsMode string) (instance, <-chan mail.Message) {
 	t.Helper()
 	inbox := make(chan mail.Message, 1)
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }))
+	smtpServer := smtp.NewServer(
+		smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }),
+	)
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	go func() { _ = smtpServer.Serve(listener) }()
@@ -86,11 +88,16 @@ func TestPasswordResetCodeArrivesOverSMTP(t *testing.T) {
 	server, inbox := startInstanceWithSMTP(t, "none")
 	user := server.signUp()
 
-	user.Request(http.MethodPost, "/auth/password-reset/request", api.PasswordResetCodeRequest{Email: user.Email}).RequireSuccess()
+	user.Request(http.MethodPost, "/auth/password-reset/request", api.PasswordResetCodeRequest{Email: user.Email}).
+		RequireSuccess()
 	message := receiveMessage(t, inbox)
 
 	require.Equal(t, user.Email, message.To)
-	request := api.ResetPasswordRequest{Email: user.Email, Code: codePattern.FindString(message.Body), Password: "a different password"}
+	request := api.ResetPasswordRequest{
+		Email:    user.Email,
+		Code:     codePattern.FindString(message.Body),
+		Password: "a different password",
+	}
 	user.Request(http.MethodPost, "/auth/password-reset/confirm", request).RequireSuccess()
 }
 
@@ -107,7 +114,8 @@ func TestPhoneCodeArrivesAtSMSGateway(t *testing.T) {
 func TestDefaultTLSModeSendsNothingInPlainText(t *testing.T) {
 	server, inbox := startInstanceWithSMTP(t, "")
 
-	server.client.TryRequestPhoneCode("+447400123456").RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
+	response := server.client.TryRequestPhoneCode("+447400123456")
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 
 	require.Empty(t, inbox)
 }
@@ -115,7 +123,8 @@ func TestDefaultTLSModeSendsNothingInPlainText(t *testing.T) {
 func TestRefusedRecipientIsNotLogged(t *testing.T) {
 	server, _ := startInstanceWithSMTP(t, "none")
 
-	server.client.TryRequestPhoneCode("+447400999999").RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
+	response := server.client.TryRequestPhoneCode("+447400999999")
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 
 	require.Contains(t, server.log.String(), "no mailbox [recipient]")
 	require.NotContains(t, server.log.String(), "447400999999")

@@ -26,7 +26,11 @@ type instance struct {
 
 func startInstance(t *testing.T, overrides map[string]string) instance {
 	t.Helper()
-	environment := map[string]string{"DATABASE_URL": servertest.LeaseUnmigratedDatabase(t), "HTTP_ADDR": "127.0.0.1:0", "PHOTO_DIRECTORY": t.TempDir()}
+	environment := map[string]string{
+		"DATABASE_URL":    servertest.LeaseUnmigratedDatabase(t),
+		"HTTP_ADDR":       "127.0.0.1:0",
+		"PHOTO_DIRECTORY": t.TempDir(),
+	}
 	maps.Copy(environment, overrides)
 	log := &servertest.LogBuffer{}
 	ctx, cancel := context.WithCancel(t.Context())
@@ -53,7 +57,8 @@ func TestMissingProvidersAreLoggedAndReported(t *testing.T) {
 
 	capabilities := servertest.Decode[map[string]bool](server.client.Anonymous.Request(http.MethodGet, "/config", nil))
 
-	require.Equal(t, map[string]bool{"sms": false, "mail": false, "push": false, "payments": false, "billing": false}, capabilities)
+	expected := map[string]bool{"sms": false, "mail": false, "push": false, "payments": false, "billing": false}
+	require.Equal(t, expected, capabilities)
 	for capability := range capabilities {
 		require.Contains(t, server.log.String(), `"capability":"`+capability+`"`)
 	}
@@ -66,7 +71,11 @@ func TestOperationWithoutProviderIsUnavailable(t *testing.T) {
 		user.Request(http.MethodPost, "/auth/code/request", api.PhoneCodeRequest{Phone: "+447400123456"}),
 		user.Request(http.MethodPost, "/auth/password-reset/request", api.PasswordResetCodeRequest{Email: user.Email}),
 		user.Request(http.MethodPost, "/me/plan/receipts", api.ReceiptRequest{Receipt: "receipt"}),
-		user.Request(http.MethodPut, "/me/payout-account", api.PayoutAccountRequest{ID: user.ID, AccountHolder: "Sam", AccountNumber: "12345678"}),
+		user.Request(http.MethodPut, "/me/payout-account", api.PayoutAccountRequest{
+			ID:            user.ID,
+			AccountHolder: "Sam",
+			AccountNumber: "12345678",
+		}),
 	} {
 		response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 	}
@@ -79,7 +88,11 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 
 	metrics := metricsClient.Anonymous.Request(http.MethodGet, "/metrics", nil)
 
-	require.Contains(t, string(metrics.Body), `understudy_http_request_duration_seconds_count{route="GET /readyz",status="200"} 1`)
+	require.Contains(
+		t,
+		string(metrics.Body),
+		`understudy_http_request_duration_seconds_count{route="GET /readyz",status="200"} 1`,
+	)
 	server.client.Anonymous.Request(http.MethodGet, "/metrics", nil).RequireNotFound()
 }
 
@@ -100,7 +113,8 @@ func TestShutdownFinishesRequestInProgress(t *testing.T) {
 		defer response.Body.Close()
 		return response.StatusCode
 	}
-	require.Equal(t, http.StatusContinue, sendAndReadStatus("POST /auth/login HTTP/1.1\r\nHost: test\r\nExpect: 100-continue\r\nContent-Length: 42\r\n\r\n"))
+	header := "POST /auth/login HTTP/1.1\r\nHost: test\r\nExpect: 100-continue\r\nContent-Length: 42\r\n\r\n"
+	require.Equal(t, http.StatusContinue, sendAndReadStatus(header))
 
 	server.startShutdown()
 	require.Eventually(t, func() bool {

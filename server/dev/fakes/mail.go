@@ -32,7 +32,9 @@ func (m *MailSender) Send(ctx context.Context, message mail.Message) error {
 func (m *MailSender) ListMessages(recipient string) []mail.Message {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	return slices.DeleteFunc(slices.Clone(m.messages), func(message mail.Message) bool { return message.To != recipient })
+	return slices.DeleteFunc(slices.Clone(m.messages), func(message mail.Message) bool {
+		return message.To != recipient
+	})
 }
 
 // GetLatestCode returns the six-digit code in the last message to recipient, or "" if there is none.

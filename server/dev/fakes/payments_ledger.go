@@ -76,7 +76,8 @@ func (p *PaymentsService) recordOperation(ctx context.Context, operation Payment
 	rows, _ := p.pool.Query(ctx, `
 		INSERT INTO dev_payment_operations AS stored (`+ledgerColumns+`) VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
 		ON CONFLICT (idempotency_key) DO UPDATE SET failure_reason =
-			CASE WHEN stored.type = 'hold' OR stored.failure_reason = '' THEN stored.failure_reason ELSE excluded.failure_reason END
+			CASE WHEN stored.type = 'hold' OR stored.failure_reason = ''
+				THEN stored.failure_reason ELSE excluded.failure_reason END
 		RETURNING `+ledgerColumns,
 		operation.IdempotencyKey, operation.Type, operation.ProviderRef, operation.BookingID,
 		operation.UserID, operation.AmountMinor, operation.Currency, operation.FailureReason)

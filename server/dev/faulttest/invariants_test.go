@@ -33,7 +33,8 @@ var stateInvariants = []invariant{
 		WHERE applications.status = 'accepted' AND booked_performer_id IS DISTINCT FROM performer_id`},
 	{"a job is booked or completed exactly while its booking is confirmed or completed", `
 		SELECT jobs.id FROM jobs LEFT JOIN bookings ON job_id = jobs.id AND bookings.status <> 'cancelled'
-		WHERE bookings.status::text IS DISTINCT FROM CASE jobs.status WHEN 'booked' THEN 'confirmed' WHEN 'completed' THEN 'completed' END`},
+		WHERE bookings.status::text IS DISTINCT FROM
+			CASE jobs.status WHEN 'booked' THEN 'confirmed' WHEN 'completed' THEN 'completed' END`},
 	{"a booking that is not cancelled has an accepted application", `
 		SELECT bookings.id FROM bookings LEFT JOIN applications USING (job_id, performer_id)
 		WHERE bookings.status <> 'cancelled' AND applications.status IS DISTINCT FROM 'accepted'`},
@@ -44,21 +45,26 @@ var stateInvariants = []invariant{
 	{"a booking's payment is its fee, from its booker to its performer", `
 		SELECT bookings.id FROM bookings JOIN payments ON payments.id = payment_id
 		WHERE payments.status IN ('pending', 'failed')
-			OR (booking_id, payer_id, payee_id, amount_minor) IS DISTINCT FROM (bookings.id, booker_id, performer_id, fee_minor)`},
+			OR (booking_id, payer_id, payee_id, amount_minor)
+				IS DISTINCT FROM (bookings.id, booker_id, performer_id, fee_minor)`},
 	{"a booking's status follows from its dispute", `
 		SELECT id FROM bookings JOIN disputes ON booking_id = id
-		WHERE bookings.status::text <> CASE disputes.status WHEN 'refunded' THEN 'cancelled' WHEN 'released' THEN 'completed' ELSE 'confirmed' END`},
+		WHERE bookings.status::text <>
+			CASE disputes.status WHEN 'refunded' THEN 'cancelled' WHEN 'released' THEN 'completed' ELSE 'confirmed' END`},
 	{"a booking's settlement follows from how it ended, unless a deleted performer forfeited it", `
 		SELECT bookings.id FROM bookings JOIN payments ON payments.id = payment_id JOIN users ON users.id = performer_id
 		WHERE settlement_type::text IS DISTINCT FROM CASE
 				WHEN bookings.status = 'confirmed' THEN NULL
-				WHEN bookings.status = 'completed' OR (cancelled_by = booker_id AND starts_at - cancelled_at <= '48 hours') THEN 'release'
+				WHEN bookings.status = 'completed'
+					OR (cancelled_by = booker_id AND starts_at - cancelled_at <= '48 hours') THEN 'release'
 				ELSE 'refund'
 			END
-			AND NOT (bookings.status <> 'confirmed' AND settlement_type IS NOT DISTINCT FROM 'refund' AND deleted_at IS NOT NULL)`},
+			AND NOT (bookings.status <> 'confirmed' AND settlement_type IS NOT DISTINCT FROM 'refund'
+				AND deleted_at IS NOT NULL)`},
 	{"a fee without a booking is refunded exactly when it has no pending offer", `
 		SELECT id FROM payments WHERE status <> 'failed' AND payee_id IS NULL
-			AND (settlement_type IS NOT DISTINCT FROM 'refund') = EXISTS (SELECT FROM offers WHERE booking_id = payments.booking_id AND status = 'pending')`},
+			AND (settlement_type IS NOT DISTINCT FROM 'refund')
+				= EXISTS (SELECT FROM offers WHERE booking_id = payments.booking_id AND status = 'pending')`},
 	{"no application is active across a block or for a deleted user", `
 		SELECT applications.id FROM applications JOIN jobs ON jobs.id = job_id
 		WHERE applications.status IN ('applied', 'offered') AND (
@@ -69,7 +75,8 @@ var stateInvariants = []invariant{
 		WHERE status IN ('open', 'offered', 'booked') AND deleted_at < starts_at`},
 	{"the provider has exactly one hold for each booking", `
 		SELECT id FROM bookings
-		WHERE 1 <> (SELECT count(*) FROM dev_payment_operations WHERE booking_id = id AND type = 'hold' AND failure_reason = '')`},
+		WHERE 1 <> (SELECT count(*) FROM dev_payment_operations
+			WHERE booking_id = id AND type = 'hold' AND failure_reason = '')`},
 }
 
 // finalInvariants hold once every deadline has passed and every task has run.
@@ -78,7 +85,8 @@ var finalInvariants = []invariant{
 	{"money is held only while a release waits for payout details", `
 		SELECT id FROM payments WHERE status IN ('pending', 'held') AND NOT EXISTS (
 			SELECT FROM users
-			WHERE users.id = payee_id AND settlement_type = 'release' AND payout_account_id IS NULL AND deleted_at IS NULL)`},
+			WHERE users.id = payee_id AND settlement_type = 'release'
+				AND payout_account_id IS NULL AND deleted_at IS NULL)`},
 }
 
 func queryRows[Row any](server *servertest.Server, scanRow pgx.RowToFunc[Row], sql string, args ...any) []Row {

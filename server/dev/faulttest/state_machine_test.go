@@ -79,7 +79,8 @@ func (m *stateMachine) drawTarget(t *rapid.T, table, condition string) (target, 
 	targets := queryRows(m.server, pgx.RowToStructByPos[target], `
 		SELECT target.id, jobs.id, jobs.booker_id, target.performer_id, jobs.starts_at
 		FROM `+table+` AS target JOIN jobs ON jobs.id = target.job_id
-		WHERE `+condition+` ORDER BY jobs.fee_minor DESC, array_position($1, target.performer_id), target.status`, userIDs)
+		WHERE `+condition+`
+		ORDER BY jobs.fee_minor DESC, array_position($1, target.performer_id), target.status`, userIDs)
 	if len(targets) == 0 {
 		t.Skip("no target")
 	}

@@ -25,7 +25,8 @@ func (s *Server) RequestPhoneCode(phone string) string {
 }
 
 func (s *Server) TryVerifyPhoneCode(phone, code string) *Response {
-	return s.Anonymous.Read(s.Anonymous.API.VerifyPhoneCode(s.T.Context(), api.VerifyPhoneRequest{Phone: phone, Code: code}))
+	request := api.VerifyPhoneRequest{Phone: phone, Code: code}
+	return s.Anonymous.Read(s.Anonymous.API.VerifyPhoneCode(s.T.Context(), request))
 }
 
 // VerifyPhone requests a code for phone and enters it.

@@ -49,7 +49,12 @@ func (u *User) MarkThreadRead(threadID uuid.UUID, sequence int64) {
 
 // NewMessageFrame returns a message.send frame with a new id.
 func NewMessageFrame(threadID uuid.UUID, text string) api.MessageSendFrame {
-	return api.MessageSendFrame{Type: api.MessageSendFrameTypeMessageSend, ID: uuid.New(), ThreadID: threadID, Text: &text}
+	return api.MessageSendFrame{
+		Type:     api.MessageSendFrameTypeMessageSend,
+		ID:       uuid.New(),
+		ThreadID: threadID,
+		Text:     &text,
+	}
 }
 
 // SendMessage sends text through a new socket and returns the acknowledged message.

@@ -26,14 +26,17 @@ import (
 const maxLeaseCount = 12
 
 const (
-	lockFreeIndexSQL = `SELECT n FROM generate_series(1, 1000) AS n WHERE pg_try_advisory_lock(hashtext('understudy tests'), n) LIMIT 1`
+	lockFreeIndexSQL = `SELECT n FROM generate_series(1, 1000) AS n
+		WHERE pg_try_advisory_lock(hashtext('understudy tests'), n) LIMIT 1`
 
 	// One statement empties every table, so foreign keys are checked only at its end.
 	deleteRowsSQL = `DO $$ BEGIN EXECUTE (
-		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename), ', ') || ' SELECT'
+		SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename), ', ')
+			|| ' SELECT'
 		FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('schema_migrations', 'river_migration')
 	); END $$`
-	dropSchemaSQL = `DROP SCHEMA public CASCADE; CREATE SCHEMA public`
+	schemaCommentSQL = `SELECT coalesce(obj_description('public'::regnamespace, 'pg_namespace'), '')`
+	dropSchemaSQL    = `DROP SCHEMA public CASCADE; CREATE SCHEMA public`
 )
 
 var leaseSlots = make(chan struct{}, max(1, maxLeaseCount/runtime.GOMAXPROCS(0)))
@@ -48,7 +51,7 @@ func LeaseDatabase(t TB) string {
 
 	// The schema's comment identifies the migrations that it was built from.
 	var storedHash string
-	require.NoError(t, conn.QueryRow(t.Context(), "SELECT coalesce(obj_description('public'::regnamespace, 'pg_namespace'), '')").Scan(&storedHash))
+	require.NoError(t, conn.QueryRow(t.Context(), schemaCommentSQL).Scan(&storedHash))
 	if hash := hashMigrations(t); hash == storedHash {
 		executeSQL(t, conn, deleteRowsSQL)
 	} else {

@@ -25,7 +25,8 @@ func (s *Server) QueryStrings(query string, args ...any) []string {
 // FindTablesContaining searches the JSON form of every row of every table for text.
 func (s *Server) FindTablesContaining(text string) (tables []string) {
 	s.T.Helper()
-	for _, table := range s.QueryStrings("SELECT tablename::text FROM pg_tables WHERE schemaname = 'public' ORDER BY 1") {
+	allTables := s.QueryStrings("SELECT tablename::text FROM pg_tables WHERE schemaname = 'public' ORDER BY 1")
+	for _, table := range allTables {
 		tables = append(
 			tables,
 			s.QueryStrings(

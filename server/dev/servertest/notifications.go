@@ -18,7 +18,9 @@ func (u *User) ListNotifications() []api.Notification {
 
 // ListNotificationTypes returns the type of each item of ListNotifications.
 func (u *User) ListNotificationTypes() []api.NotificationType {
-	return convert.Slice(u.ListNotifications(), func(notification api.Notification) api.NotificationType { return notification.Type })
+	return convert.Slice(u.ListNotifications(), func(notification api.Notification) api.NotificationType {
+		return notification.Type
+	})
 }
 
 func (u *User) TryMarkNotificationRead(notificationID uuid.UUID) *Response {
@@ -34,7 +36,8 @@ func (u *User) GetUnreadCounts() api.UnreadCounts {
 }
 
 func (u *User) TrySetPushToken(token string) *Response {
-	return u.Read(u.API.SetPushToken(u.T.Context(), api.PushTokenRequest{Token: token, Platform: api.DevicePlatformAndroid}))
+	request := api.PushTokenRequest{Token: token, Platform: api.DevicePlatformAndroid}
+	return u.Read(u.API.SetPushToken(u.T.Context(), request))
 }
 
 // SetPushToken registers and returns a new push token.

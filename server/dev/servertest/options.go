@@ -42,5 +42,7 @@ func WithDependencies(editDependencies func(*server.Dependencies)) Option {
 
 // WithoutProviders starts the server as production does when nothing is configured.
 func WithoutProviders() Option {
-	return WithDependencies(func(deps *server.Dependencies) { *deps = server.Dependencies{Now: deps.Now, Logger: deps.Logger} })
+	return WithDependencies(func(deps *server.Dependencies) {
+		*deps = server.Dependencies{Now: deps.Now, Logger: deps.Logger}
+	})
 }

@@ -65,9 +65,13 @@ func Start(t TB, options ...Option) *Server {
 	t.Cleanup(func() { require.NoError(t, os.RemoveAll(photoDirectory)) })
 
 	settings := settings{
-		startTime:   StartTime,
-		logOutput:   t.Output(),
-		environment: map[string]string{"DATABASE_URL": LeaseDatabase(t), "PHOTO_DIRECTORY": photoDirectory, "LOG_LEVEL": "error"},
+		startTime: StartTime,
+		logOutput: t.Output(),
+		environment: map[string]string{
+			"DATABASE_URL":    LeaseDatabase(t),
+			"PHOTO_DIRECTORY": photoDirectory,
+			"LOG_LEVEL":       "error",
+		},
 	}
 	for _, applyOption := range options {
 		applyOption(&settings)
@@ -102,7 +106,14 @@ func startInstance(t TB, cfg config.Config, providers *fakes.Providers, dependen
 	httpServer := httptest.NewServer(instance.Handler)
 	t.Cleanup(httpServer.Close)
 
-	s := &Server{Server: instance, Providers: providers, T: t, URL: httpServer.URL, dependencies: dependencies, httpClient: httpServer.Client()}
+	s := &Server{
+		Server:       instance,
+		Providers:    providers,
+		T:            t,
+		URL:          httpServer.URL,
+		dependencies: dependencies,
+		httpClient:   httpServer.Client(),
+	}
 	s.Anonymous = s.NewUser(api.Session{})
 	return s
 }

@@ -24,7 +24,9 @@ const (
 
 var userCount atomic.Int64
 
-var loadPasswordHash = sync.OnceValues(func() (string, error) { return auth.HashSecret(context.Background(), Password) })
+var loadPasswordHash = sync.OnceValues(
+	func() (string, error) { return auth.HashSecret(context.Background(), Password) },
+)
 
 // NewSignUpRequest returns a valid request for a musician who is also a booker.
 func NewSignUpRequest(edits ...func(*api.SignUpRequest)) api.SignUpRequest {
@@ -68,16 +70,25 @@ func (s *Server) SignUp(edits ...func(*api.SignUpRequest)) *User {
 func (s *Server) signUpWithCachedHash(request api.SignUpRequest) *User {
 	s.T.Helper()
 	email, token := *request.Email, uuid.NewString()
-	_, err := s.Database.Pool.Exec(s.T.Context(),
-		"INSERT INTO signup_tokens (token_hash, phone, expires_at) VALUES (sha256($1), $2, 'infinity')", []byte(token), token)
+	_, err := s.Database.Pool.Exec(
+		s.T.Context(),
+		"INSERT INTO signup_tokens (token_hash, phone, expires_at) VALUES (sha256($1), $2, 'infinity')",
+		[]byte(token),
+		token,
+	)
 	require.NoError(s.T, err)
 	request.Email, request.Password, request.SignupToken = nil, nil, &token
 	session := Decode[api.Session](s.postSignUp(request))
 
 	passwordHash, err := loadPasswordHash()
 	require.NoError(s.T, err)
-	_, err = s.Database.Pool.Exec(s.T.Context(),
-		"UPDATE users SET phone = NULL, email = $2, password_hash = $3 WHERE id = $1", session.User.ID, email, passwordHash)
+	_, err = s.Database.Pool.Exec(
+		s.T.Context(),
+		"UPDATE users SET phone = NULL, email = $2, password_hash = $3 WHERE id = $1",
+		session.User.ID,
+		email,
+		passwordHash,
+	)
 	require.NoError(s.T, err)
 	session.User.Email = &email
 	return s.NewUser(session)

@@ -46,14 +46,21 @@ func (s *Server) NewUser(session api.Session) *User {
 		user.Header.Set("Authorization", "Bearer "+session.Token)
 	}
 	var err error
-	user.API, err = apiclient.NewClient(s.URL, apiclient.WithHTTPClient(s.httpClient), apiclient.WithRequestEditorFn(user.addHeader))
+	user.API, err = apiclient.NewClient(
+		s.URL,
+		apiclient.WithHTTPClient(s.httpClient),
+		apiclient.WithRequestEditorFn(user.addHeader),
+	)
 	require.NoError(s.T, err)
 	return user
 }
 
 // WithServer returns a client of the same session that talks to another instance.
 func (u *User) WithServer(server *Server) *User {
-	return server.NewUser(api.Session{Token: u.Token, User: api.User{ID: u.ID, DisplayName: u.DisplayName, Email: &u.Email}})
+	return server.NewUser(api.Session{
+		Token: u.Token,
+		User:  api.User{ID: u.ID, DisplayName: u.DisplayName, Email: &u.Email},
+	})
 }
 
 // Request sends what the generated client cannot. A string body is sent as it is, and any other

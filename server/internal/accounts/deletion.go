@@ -64,7 +64,8 @@ func DeleteUser(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 			return err
 		}
 	}
-	if err := tx.AnonymizeUser(ctx, db.AnonymizeUserParams{ID: userID, DisplayName: deletedDisplayName, Now: tx.Now}); err != nil {
+	err = tx.AnonymizeUser(ctx, db.AnonymizeUserParams{ID: userID, DisplayName: deletedDisplayName, Now: tx.Now})
+	if err != nil {
 		return fmt.Errorf("anonymise user %s: %w", userID, err)
 	}
 	return nil

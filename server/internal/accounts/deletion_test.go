@@ -70,7 +70,16 @@ func TestDeletionLeavesUserIDOnlyInSharedRecords(t *testing.T) {
 
 	account.user.DeleteAccount()
 
-	for _, table := range []string{"blocks", "favorites", "job_alerts", "photos", "sessions", "subscriptions", "unavailable_dates", "venues"} {
+	for _, table := range []string{
+		"blocks",
+		"favorites",
+		"job_alerts",
+		"photos",
+		"sessions",
+		"subscriptions",
+		"unavailable_dates",
+		"venues",
+	} {
 		assert.NotContains(t, server.FindTablesContaining(account.user.ID.String()), table)
 	}
 }

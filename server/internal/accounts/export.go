@@ -32,7 +32,9 @@ func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (api.DataExp
 func renameKeys(object map[string]any) map[string]any {
 	renamed := make(map[string]any, len(object))
 	for key, value := range object {
-		key = wordBoundaryPattern.ReplaceAllStringFunc(key, func(match string) string { return strings.ToUpper(match[1:]) })
+		key = wordBoundaryPattern.ReplaceAllStringFunc(key, func(match string) string {
+			return strings.ToUpper(match[1:])
+		})
 		renamed[key] = renameNestedKeys(value)
 	}
 	return renamed

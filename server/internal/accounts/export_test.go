@@ -33,7 +33,8 @@ func TestExportCoversEveryTableThatReferencesUsers(t *testing.T) {
 
 	export := servertest.Decode[api.DataExport](tryExportData(user))
 
-	tables := server.QueryStrings("SELECT DISTINCT replace(conrelid::regclass::text, '_', '') FROM pg_constraint WHERE confrelid = 'users'::regclass")
+	tables := server.QueryStrings(`SELECT DISTINCT replace(conrelid::regclass::text, '_', '')
+		FROM pg_constraint WHERE confrelid = 'users'::regclass`)
 	require.Subset(t, convert.Slice(slices.Collect(maps.Keys(export)), strings.ToLower), tables)
 }
 
@@ -42,7 +43,11 @@ func TestExportHasAccountWithAPIFieldNames(t *testing.T) {
 
 	export := servertest.Decode[api.DataExport](tryExportData(user))
 
-	require.Subset(t, export["account"], map[string]any{"displayName": user.DisplayName, "email": user.Email, "dob": "1990-03-15"})
+	require.Subset(
+		t,
+		export["account"],
+		map[string]any{"displayName": user.DisplayName, "email": user.Email, "dob": "1990-03-15"},
+	)
 }
 
 func TestExportOmitsSecrets(t *testing.T) {

@@ -43,7 +43,11 @@ func (a populatedAccount) addProfileRecords() {
 	a.user.SetPhone(personalPhone)
 	a.user.SetPushToken()
 	a.user.SetPayoutAccount(func(request *api.PayoutAccountRequest) { request.AccountHolder = personalName })
-	a.user.UpdateMe(api.UpdateUserRequest{Bio: new(personalText), PhotoID: new(a.user.UploadPhoto().ID), SharePhone: new(true)})
+	a.user.UpdateMe(api.UpdateUserRequest{
+		Bio:        new(personalText),
+		PhotoID:    new(a.user.UploadPhoto().ID),
+		SharePhone: new(true),
+	})
 	a.user.StartStandby()
 	a.user.AddUnavailableDate(servertest.ParseDate("2027-09-01"))
 	a.user.AddFavorite(a.peer.ID)
@@ -57,7 +61,11 @@ func (a populatedAccount) addBookerRecords() servertest.Booking {
 	venue.Name, venue.Address, venue.AccessNotes, venue.DefaultBring = personalAddress, personalAddress, text, text
 	job := server.NewJobRequest(servertest.JobOptions{})
 	job.Venue, job.VenueID = nil, new(a.user.PostVenue(venue).ID)
-	job.Title, job.Notes, job.Bring, job.PaymentTerms, job.DressCode = new(personalName+"'s wedding"), text, text, text, text
+	job.Title = new(personalName + "'s wedding")
+	job.Notes = text
+	job.Bring = text
+	job.PaymentTerms = text
+	job.DressCode = text
 	a.user.PostJob(job)
 
 	a.peer.SetPayoutAccount()

@@ -80,7 +80,11 @@ func checkAge(dob, today time.Time, fieldErrors *apperror.FieldErrors) {
 		fieldErrors.Add("dob", api.FieldErrorCodeInvalid, fmt.Sprintf("must be in %d or later", minBirthYear))
 	}
 	if dob.AddDate(minAgeYears, 0, 0).After(today) {
-		fieldErrors.Add("dob", api.FieldErrorCodeUnderage, fmt.Sprintf("must give an age of at least %d years", minAgeYears))
+		fieldErrors.Add(
+			"dob",
+			api.FieldErrorCodeUnderage,
+			fmt.Sprintf("must give an age of at least %d years", minAgeYears),
+		)
 	}
 }
 

@@ -80,7 +80,8 @@ func assertTagsAgree(t *testing.T, structType reflect.Type, schemas openapi3.Sch
 func listTagRules(field reflect.StructField) []string {
 	rules := strings.Split(strings.ReplaceAll(field.Tag.Get("validate"), "notblank", "min=1"), ",")
 	return slices.DeleteFunc(rules, func(rule string) bool {
-		return rule == "" || rule == "omitnil" || rule == "required" || rule == "dive" || strings.HasPrefix(rule, "oneof=")
+		return rule == "" || rule == "omitnil" || rule == "required" || rule == "dive" ||
+			strings.HasPrefix(rule, "oneof=")
 	})
 }
 
@@ -98,7 +99,11 @@ func listSchemaRules(schema *openapi3.Schema) (rules []string) {
 			rules = append(rules, prefix+strconv.FormatFloat(*bound, 'f', -1, 64))
 		}
 	}
-	for rule, applies := range map[string]bool{"enum": len(schema.Enum) > 0, "unique": schema.UniqueItems, "localtime": schema.Pattern != ""} {
+	for rule, applies := range map[string]bool{
+		"enum":      len(schema.Enum) > 0,
+		"unique":    schema.UniqueItems,
+		"localtime": schema.Pattern != "",
+	} {
 		if applies {
 			rules = append(rules, rule)
 		}

@@ -39,7 +39,11 @@ func NewWithReason(code api.ErrorCode, message, reason string) *Error {
 
 // NewPlanLimit returns the 402 error for the free plan's limit limitName.
 func NewPlanLimit(limitName api.LimitName) *Error {
-	return &Error{Code: api.ErrorCodePlanLimit, Message: fmt.Sprintf("free plan limit %s reached", limitName), LimitName: &limitName}
+	return &Error{
+		Code:      api.ErrorCodePlanLimit,
+		Message:   fmt.Sprintf("free plan limit %s reached", limitName),
+		LimitName: &limitName,
+	}
 }
 
 // NewProviderUnavailable returns the 503 error for a capability without a working provider.

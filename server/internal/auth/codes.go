@@ -24,8 +24,12 @@ const (
 )
 
 var (
-	errCodeIncorrect         = apperror.NewFieldError("code", api.FieldErrorCodeIncorrect, "is incorrect")
-	errCodeExpired           = apperror.NewFieldError("code", api.FieldErrorCodeExpired, "has expired, was already used or was not requested")
+	errCodeIncorrect = apperror.NewFieldError("code", api.FieldErrorCodeIncorrect, "is incorrect")
+	errCodeExpired   = apperror.NewFieldError(
+		"code",
+		api.FieldErrorCodeExpired,
+		"has expired, was already used or was not requested",
+	)
 	errCodeAttemptsExhausted = apperror.NewFieldError("code", api.FieldErrorCodeAttemptsExhausted,
 		fmt.Sprintf("allows at most %d attempts per hour", maxCodeAttempts))
 )
@@ -115,7 +119,10 @@ func (s *Service) verifyCode(ctx context.Context, recipient, input string) (veri
 
 // consumeCode makes code single-use: of two concurrent transactions, one deletes the row.
 func consumeCode(ctx context.Context, tx *postgres.Tx, code verifiedCode) error {
-	rowCount, err := tx.DeleteVerificationCode(ctx, db.DeleteVerificationCodeParams{Recipient: code.recipient, CodeHash: code.hash})
+	rowCount, err := tx.DeleteVerificationCode(ctx, db.DeleteVerificationCodeParams{
+		Recipient: code.recipient,
+		CodeHash:  code.hash,
+	})
 	if err != nil {
 		return fmt.Errorf("delete code: %w", err)
 	}

@@ -26,7 +26,13 @@ const (
 )
 
 var (
-	hashPrefix = fmt.Sprintf("$argon2id$v=%d$m=%d,t=%d,p=%d$", argon2.Version, argonMemoryKiB, argonPasses, argonThreads)
+	hashPrefix = fmt.Sprintf(
+		"$argon2id$v=%d$m=%d,t=%d,p=%d$",
+		argon2.Version,
+		argonMemoryKiB,
+		argonPasses,
+		argonThreads,
+	)
 
 	// hashSlots bounds the memory of concurrent argon2id computations.
 	hashSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
@@ -60,7 +66,8 @@ func computeHash(ctx context.Context, secret string, salt []byte) (string, error
 	}
 	defer hashSlots.Release(1)
 	key := argon2.IDKey([]byte(norm.NFKC.String(secret)), salt, argonPasses, argonMemoryKiB, argonThreads, keyBytes)
-	return hashPrefix + base64.RawStdEncoding.EncodeToString(salt) + "$" + base64.RawStdEncoding.EncodeToString(key), nil
+	encoding := base64.RawStdEncoding
+	return hashPrefix + encoding.EncodeToString(salt) + "$" + encoding.EncodeToString(key), nil
 }
 
 func generateToken() string {

@@ -37,7 +37,11 @@ func NormalizeEmail(input string) (string, error) {
 	address, err := mail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
 	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
-		return "", apperror.NewFieldError("email", api.FieldErrorCodeInvalid, "must be an address such as name@example.com")
+		return "", apperror.NewFieldError(
+			"email",
+			api.FieldErrorCodeInvalid,
+			"must be an address such as name@example.com",
+		)
 	}
 	return email, nil
 }

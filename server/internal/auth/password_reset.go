@@ -79,7 +79,8 @@ func (s *Service) ResetPassword(ctx context.Context, request api.ResetPasswordRe
 		if err := consumeCode(ctx, tx, code); err != nil {
 			return api.Session{}, err
 		}
-		if err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: passwordHash}); err != nil {
+		err = tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: passwordHash})
+		if err != nil {
 			return api.Session{}, fmt.Errorf("set password of user %s: %w", user.ID, err)
 		}
 		if err := EndAllSessions(ctx, tx, user.ID); err != nil {

@@ -71,7 +71,8 @@ func (s *Service) ChangePassword(ctx context.Context, session Session, request a
 		if hasPasswordChanged(user, lockedUser) {
 			return errCurrentPasswordIncorrect
 		}
-		if err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: passwordHash}); err != nil {
+		err = tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: passwordHash})
+		if err != nil {
 			return fmt.Errorf("set password of user %s: %w", user.ID, err)
 		}
 		return endOtherSessions(ctx, tx, session)

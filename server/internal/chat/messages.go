@@ -16,7 +16,11 @@ import (
 )
 
 // ListMessages returns a page of the messages of threadID, newest first, to one of its members.
-func (s *Service) ListMessages(ctx context.Context, userID, threadID uuid.UUID, params api.ListMessagesParams) (api.MessagePage, error) {
+func (s *Service) ListMessages(
+	ctx context.Context,
+	userID, threadID uuid.UUID,
+	params api.ListMessagesParams,
+) (api.MessagePage, error) {
 	page, err := postgres.ParsePage[int64](params.Cursor, params.Limit, math.MaxInt64)
 	if err != nil {
 		return api.MessagePage{}, err
@@ -54,7 +58,11 @@ func (s *Service) MarkThreadRead(ctx context.Context, userID, threadID uuid.UUID
 		if _, err := tx.LockMemberThread(ctx, db.LockMemberThreadParams{ID: threadID, UserID: userID}); err != nil {
 			return fmt.Errorf("lock thread %s: %w", threadID, postgres.MapNotFound(err))
 		}
-		unreadCount, err := tx.MarkThreadRead(ctx, db.MarkThreadReadParams{ID: threadID, UserID: userID, Sequence: sequence})
+		unreadCount, err := tx.MarkThreadRead(ctx, db.MarkThreadReadParams{
+			ID:       threadID,
+			UserID:   userID,
+			Sequence: sequence,
+		})
 		if err != nil {
 			return fmt.Errorf("mark thread %s as read: %w", threadID, err)
 		}

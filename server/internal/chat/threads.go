@@ -18,7 +18,11 @@ import (
 )
 
 // ListThreads returns a page of the non-empty threads of userID, latest activity first.
-func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, params api.ListThreadsParams) (api.ThreadPage, error) {
+func (s *Service) ListThreads(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ListThreadsParams,
+) (api.ThreadPage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.NewestFirst)
 	if err != nil {
 		return api.ThreadPage{}, err
@@ -35,7 +39,8 @@ func (s *Service) ListThreads(ctx context.Context, userID uuid.UUID, params api.
 	keys, nextCursor := postgres.TrimPage(page, keys, func(key db.ListThreadKeysRow) postgres.TimeKey {
 		return postgres.TimeKey{Time: key.UpdatedAt, ID: key.ThreadID}
 	})
-	threads, err := s.loadThreads(ctx, userID, convert.Slice(keys, func(key db.ListThreadKeysRow) uuid.UUID { return key.ThreadID }))
+	threadIDs := convert.Slice(keys, func(key db.ListThreadKeysRow) uuid.UUID { return key.ThreadID })
+	threads, err := s.loadThreads(ctx, userID, threadIDs)
 	return api.ThreadPage{Items: threads, NextCursor: nextCursor}, err
 }
 

@@ -35,7 +35,9 @@ func TestGetThreadNamesTheOtherMemberAsPeer(t *testing.T) {
 func TestGetThreadShowsPendingOfferWithItsFee(t *testing.T) {
 	application := startWithApplication(t)
 
-	offer := application.Booker.CreateOffer(application.JobID, application.PerformerID, func(r *api.OfferRequest) { r.FeeMinor = 24000 })
+	offer := application.Booker.CreateOffer(application.JobID, application.PerformerID, func(r *api.OfferRequest) {
+		r.FeeMinor = 24000
+	})
 
 	thread := application.Performer.GetThread(application.ThreadID)
 	require.Equal(t, &offer.ID, thread.OfferID)
@@ -89,7 +91,8 @@ func TestListMessagesPagesWithoutRepeatsWhileMessagesArrive(t *testing.T) {
 
 	booker.SendMessage(threadID, "C")
 
-	require.Equal(t, []api.Message{older}, servertest.Decode[api.MessagePage](booker.TryListMessages(threadID, params)).Items)
+	expected := []api.Message{older}
+	require.Equal(t, expected, servertest.Decode[api.MessagePage](booker.TryListMessages(threadID, params)).Items)
 }
 
 func TestCandidateThreadIsListedOnceBookerSendsMessage(t *testing.T) {
@@ -125,7 +128,8 @@ func TestOpenThreadReturnsExistingThreadOfCancelledJob(t *testing.T) {
 
 	application.Booker.CancelJob(application.JobID)
 
-	require.Equal(t, application.ThreadID, application.Performer.OpenThread(application.JobID, application.PerformerID).ID)
+	actual := application.Performer.OpenThread(application.JobID, application.PerformerID).ID
+	require.Equal(t, application.ThreadID, actual)
 }
 
 func TestThreadIsReadOnlyWhileBlocked(t *testing.T) {

@@ -58,11 +58,11 @@ func TestBookingActionsFollowTheClock(t *testing.T) {
 		now                             time.Time
 		bookerActions, performerActions []api.BookingAction
 	}{
-		{booking.StartsAt.Add(-day - time.Second), nil, []api.BookingAction{api.BookingActionCancel}},
-		{booking.StartsAt.Add(-day), nil, []api.BookingAction{api.BookingActionCancel, api.BookingActionMarkEnRoute}},
-		{booking.StartsAt, []api.BookingAction{api.BookingActionOpenDispute}, []api.BookingAction{api.BookingActionMarkEnRoute}},
-		{booking.EndsAt, []api.BookingAction{api.BookingActionOpenDispute}, nil},
-		{booking.EndsAt.Add(day), []api.BookingAction{api.BookingActionRate}, []api.BookingAction{api.BookingActionRate}},
+		{booking.StartsAt.Add(-day - time.Second), nil, []api.BookingAction{"cancel"}},
+		{booking.StartsAt.Add(-day), nil, []api.BookingAction{"cancel", "mark_en_route"}},
+		{booking.StartsAt, []api.BookingAction{"open_dispute"}, []api.BookingAction{"mark_en_route"}},
+		{booking.EndsAt, []api.BookingAction{"open_dispute"}, nil},
+		{booking.EndsAt.Add(day), []api.BookingAction{"rate"}, []api.BookingAction{"rate"}},
 	} {
 		server.AdvanceClockTo(step.now)
 

@@ -12,7 +12,10 @@ import (
 
 func TestDeletedBookersBookingSettlesAsPreviewed(t *testing.T) {
 	t.Parallel()
-	for startOffset, expected := range map[time.Duration]api.SettlementType{3 * day: api.SettlementTypeRefund, 2 * day: api.SettlementTypeRelease} {
+	for startOffset, expected := range map[time.Duration]api.SettlementType{
+		3 * day: api.SettlementTypeRefund,
+		2 * day: api.SettlementTypeRelease,
+	} {
 		t.Run(string(expected), func(t *testing.T) {
 			booking := servertest.New(t).CreateBooking(servertest.JobOptions{StartOffset: startOffset})
 			preview := booking.Booker.GetDeletionPreview()

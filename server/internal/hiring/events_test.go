@@ -19,6 +19,7 @@ type transitionCase struct {
 func cancelOffer(offer servertest.Offer)  { offer.Booker.CancelOffer(offer.ID) }
 func acceptOffer(offer servertest.Offer)  { offer.Performer.AcceptOffer(offer.ID) }
 func declineOffer(offer servertest.Offer) { offer.Performer.DeclineOffer(offer.ID) }
+func expireOffer(offer servertest.Offer)  { offer.Booker.Server.AdvanceClockTo(offer.ExpiresAt) }
 func cancelJob(offer servertest.Offer)    { offer.Booker.CancelJob(offer.JobID) }
 func startJob(offer servertest.Offer)     { offer.Booker.Server.AdvanceClockTo(offer.Job.StartsAt) }
 func openDispute(offer servertest.Offer)  { offer.Booker.OpenDispute(offer.BookingID, "") }
@@ -64,7 +65,7 @@ var transitionCases = map[string]transitionCase{
 	"decline offer": {run: declineOffer, event: "offer_declined", booker: []string{"offer_declined"}},
 	"cancel offer":  {run: cancelOffer, event: "offer_cancelled", performer: []string{"offer_cancelled"}},
 	"expire offer": {
-		run:   func(offer servertest.Offer) { offer.Booker.Server.AdvanceClockTo(offer.ExpiresAt) },
+		run:   expireOffer,
 		event: "offer_expired", booker: []string{"offer_expired"}, performer: []string{"offer_expired"},
 	},
 	"cancel unbooked job": {run: cancelJob, event: "job_cancelled", performer: []string{"job_cancelled"}},

@@ -6,12 +6,18 @@ import (
 	"understudy/server/internal/api"
 )
 
-func (h *handler) GetDeletionPreview(ctx context.Context, _ api.GetDeletionPreviewRequestObject) (api.GetDeletionPreviewResponseObject, error) {
+func (h *handler) GetDeletionPreview(
+	ctx context.Context,
+	_ api.GetDeletionPreviewRequestObject,
+) (api.GetDeletionPreviewResponseObject, error) {
 	preview, err := h.Accounts.PreviewDeletion(ctx, getUserID(ctx))
 	return api.GetDeletionPreview200JSONResponse(preview), err
 }
 
-func (h *handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+func (h *handler) DeleteAccount(
+	ctx context.Context,
+	_ api.DeleteAccountRequestObject,
+) (api.DeleteAccountResponseObject, error) {
 	return api.DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getUserID(ctx))
 }
 

@@ -21,7 +21,8 @@ func TestJSONBodyIsLimitedTo64KiB(t *testing.T) {
 	body := "{}" + strings.Repeat(" ", 64<<10-2)
 
 	user.Request(http.MethodPatch, "/me", body).RequireSuccess()
-	apiError := user.Request(http.MethodPatch, "/me", body+" ").RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
+	apiError := user.Request(http.MethodPatch, "/me", body+" ").
+		RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 
 	require.Equal(t, "request body exceeds 64 KiB", apiError.Message)
 }
@@ -30,7 +31,8 @@ func TestNameIsLimitedTo80Characters(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
 	user.TryUpdateMe(api.UpdateUserRequest{DisplayName: newText(80)}).RequireSuccess()
-	apiError := user.TryUpdateMe(api.UpdateUserRequest{DisplayName: newText(81)}).RequireFieldError("displayName", api.FieldErrorCodeTooLong)
+	apiError := user.TryUpdateMe(api.UpdateUserRequest{DisplayName: newText(81)}).
+		RequireFieldError("displayName", api.FieldErrorCodeTooLong)
 
 	require.Equal(t, "displayName must have at most 80 characters", apiError.Message)
 }
@@ -71,12 +73,14 @@ func TestFeeIsLimitedToOneBillionMinorUnits(t *testing.T) {
 	booker := servertest.New(t).SignUp()
 
 	booker.TryCreateJob(servertest.JobOptions{FeeMinor: 1_000_000_000}).RequireSuccess()
-	booker.TryCreateJob(servertest.JobOptions{FeeMinor: 1_000_000_001}).RequireFieldError("feeMinor", api.FieldErrorCodeTooLarge)
+	response := booker.TryCreateJob(servertest.JobOptions{FeeMinor: 1_000_000_001})
+	response.RequireFieldError("feeMinor", api.FieldErrorCodeTooLarge)
 }
 
 func TestRadiusIsLimitedTo200Km(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
 	user.TryUpdateMe(api.UpdateUserRequest{RadiusKm: new(int32(200))}).RequireSuccess()
-	user.TryUpdateMe(api.UpdateUserRequest{RadiusKm: new(int32(201))}).RequireFieldError("radiusKm", api.FieldErrorCodeTooLarge)
+	response := user.TryUpdateMe(api.UpdateUserRequest{RadiusKm: new(int32(201))})
+	response.RequireFieldError("radiusKm", api.FieldErrorCodeTooLarge)
 }

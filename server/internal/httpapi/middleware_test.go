@@ -30,7 +30,8 @@ func TestRequestLogHasIDOfResponseHeader(t *testing.T) {
 
 	response := server.Anonymous.Request(http.MethodGet, "/healthz", nil)
 
-	require.Equal(t, response.Header.Get("X-Request-Id"), log.WaitForMatch(t, `request_id=(\w+) route="GET /healthz" status=200`))
+	expected := response.Header.Get("X-Request-Id")
+	require.Equal(t, expected, log.WaitForMatch(t, `request_id=(\w+) route="GET /healthz" status=200`))
 }
 
 func TestLogHoldsNoPositionTokenOrEmail(t *testing.T) {
@@ -63,6 +64,7 @@ func TestDatabaseFailureAffectsReadinessButNotHealth(t *testing.T) {
 
 	server.Database.Close()
 
-	server.Anonymous.Request(http.MethodGet, "/readyz", nil).RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
+	response := server.Anonymous.Request(http.MethodGet, "/readyz", nil)
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeProviderUnavailable)
 	server.Anonymous.Request(http.MethodGet, "/healthz", nil).RequireSuccess()
 }

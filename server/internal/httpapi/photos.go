@@ -10,7 +10,10 @@ import (
 	"understudy/server/internal/apperror"
 )
 
-func (h *handler) UploadPhoto(ctx context.Context, request api.UploadPhotoRequestObject) (api.UploadPhotoResponseObject, error) {
+func (h *handler) UploadPhoto(
+	ctx context.Context,
+	request api.UploadPhotoRequestObject,
+) (api.UploadPhotoResponseObject, error) {
 	file, err := findFormPart(request.Body, "file")
 	if err != nil {
 		return nil, err

@@ -15,7 +15,10 @@ func (h *handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.Ge
 	return api.GetHealth200Response{}, nil
 }
 
-func (h *handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+func (h *handler) GetReadiness(
+	ctx context.Context,
+	_ api.GetReadinessRequestObject,
+) (api.GetReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
 	if err := h.database.Pool.Ping(ctx); err != nil {

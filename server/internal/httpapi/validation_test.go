@@ -38,7 +38,8 @@ func TestInvalidBodyNamesField(t *testing.T) {
 		{"POST", "/auth/signup", `{"dob": "1990-02-30"}`, "dob", api.FieldErrorCodeInvalid},
 		{"POST", "/jobs", `{"venue": {"lat": 53.8}}`, "venue.name", api.FieldErrorCodeRequired},
 	} {
-		user.Request(testCase.method, testCase.path, testCase.body).RequireFieldError(testCase.expectedField, testCase.expectedCode)
+		response := user.Request(testCase.method, testCase.path, testCase.body)
+		response.RequireFieldError(testCase.expectedField, testCase.expectedCode)
 	}
 }
 
@@ -60,7 +61,8 @@ func TestInvalidParameterNamesField(t *testing.T) {
 		{"/blocks?cursor=page2", "cursor", api.FieldErrorCodeInvalid},
 		{"/users/42", "id", api.FieldErrorCodeInvalid},
 	} {
-		user.Request(http.MethodGet, testCase.path, nil).RequireFieldError(testCase.expectedField, testCase.expectedCode)
+		response := user.Request(http.MethodGet, testCase.path, nil)
+		response.RequireFieldError(testCase.expectedField, testCase.expectedCode)
 	}
 }
 
@@ -70,7 +72,8 @@ func TestValidationMessageGivesEveryFieldAndCause(t *testing.T) {
 	response := user.Request(http.MethodPatch, "/me", `{"distanceUnit": "yards", "radiusKm": 201}`)
 
 	apiError := response.RequireError(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
-	require.Equal(t, `distanceUnit must be a member of DistanceUnit, got "yards"; radiusKm must be at most 200`, apiError.Message)
+	expected := `distanceUnit must be a member of DistanceUnit, got "yards"; radiusKm must be at most 200`
+	require.Equal(t, expected, apiError.Message)
 }
 
 func TestValidatorNamesNestedField(t *testing.T) {
@@ -78,7 +81,8 @@ func TestValidatorNamesNestedField(t *testing.T) {
 	request := server.NewJobRequest(servertest.JobOptions{})
 	request.Venue.Name = " "
 
-	server.SignUp().Request(http.MethodPost, "/jobs", request).RequireFieldError("venue.name", api.FieldErrorCodeRequired)
+	response := server.SignUp().Request(http.MethodPost, "/jobs", request)
+	response.RequireFieldError("venue.name", api.FieldErrorCodeRequired)
 }
 
 func TestValidatorRefusesMalformedLocalTime(t *testing.T) {
@@ -95,7 +99,8 @@ func TestUndeclaredFieldsCannotChangeAccount(t *testing.T) {
 	user := servertest.New(t).SignUp()
 	expected := user.GetMe()
 
-	user.Request(http.MethodPatch, "/me", `{"plan": "pro", "dob": "2015-01-01", "email": "other@example.com"}`).RequireSuccess()
+	user.Request(http.MethodPatch, "/me", `{"plan": "pro", "dob": "2015-01-01", "email": "other@example.com"}`).
+		RequireSuccess()
 
 	require.Equal(t, expected, user.GetMe())
 }

@@ -79,7 +79,8 @@ func TestEachValueIsVisibleOnlyToItsAudience(t *testing.T) {
 	for name, viewer := range viewers {
 		bodies := readEveryResource(viewer, ids)
 		for value, audience := range audienceByValue {
-			assert.Equal(t, slices.Contains(audience, name), strings.Contains(bodies, value), "visibility of %q to %s", value, name)
+			expected := slices.Contains(audience, name)
+			assert.Equal(t, expected, strings.Contains(bodies, value), "visibility of %q to %s", value, name)
 		}
 	}
 }

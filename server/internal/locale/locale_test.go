@@ -26,7 +26,8 @@ func TestFormatMoney(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.expected, func(t *testing.T) {
-			require.Equal(t, testCase.expected, locale.FormatMoney(testCase.amountMinor, testCase.currency, testCase.country))
+			actual := locale.FormatMoney(testCase.amountMinor, testCase.currency, testCase.country)
+			require.Equal(t, testCase.expected, actual)
 		})
 	}
 }

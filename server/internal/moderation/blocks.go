@@ -27,7 +27,8 @@ func CreateBlock(ctx context.Context, tx *postgres.Tx, blockerID, blockedID uuid
 	if _, err := lockTarget(ctx, tx, blockerID, blockedID); err != nil {
 		return err
 	}
-	if err := tx.CreateBlock(ctx, db.CreateBlockParams{BlockerID: blockerID, BlockedID: blockedID, CreatedAt: tx.Now}); err != nil {
+	err := tx.CreateBlock(ctx, db.CreateBlockParams{BlockerID: blockerID, BlockedID: blockedID, CreatedAt: tx.Now})
+	if err != nil {
 		return fmt.Errorf("create block of user %s: %w", blockedID, err)
 	}
 	return nil
@@ -35,14 +36,19 @@ func CreateBlock(ctx context.Context, tx *postgres.Tx, blockerID, blockedID uuid
 
 // UnblockUser removes blockerID's block, if any. A block in the other direction remains.
 func (s *Service) UnblockUser(ctx context.Context, blockerID, blockedID uuid.UUID) error {
-	if err := s.database.DeleteBlock(ctx, db.DeleteBlockParams{BlockerID: blockerID, BlockedID: blockedID}); err != nil {
+	err := s.database.DeleteBlock(ctx, db.DeleteBlockParams{BlockerID: blockerID, BlockedID: blockedID})
+	if err != nil {
 		return fmt.Errorf("delete block of user %s: %w", blockedID, err)
 	}
 	return nil
 }
 
 // ListBlocks returns the users whom blockerID has blocked, latest first.
-func (s *Service) ListBlocks(ctx context.Context, blockerID uuid.UUID, params api.ListBlocksParams) (api.UserSummaryPage, error) {
+func (s *Service) ListBlocks(
+	ctx context.Context,
+	blockerID uuid.UUID,
+	params api.ListBlocksParams,
+) (api.UserSummaryPage, error) {
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.NewestFirst)
 	if err != nil {
 		return api.UserSummaryPage{}, err

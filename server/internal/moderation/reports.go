@@ -43,7 +43,11 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, reques
 		}
 		return tx.EnqueueTask(ctx, mail.OperatorTask{
 			Subject: fmt.Sprintf("Report %s: %s", request.ID, request.Reason),
-			Body:    fmt.Sprintf("User %s reported user %s.\n\nRun `admin list-reports` to read the report.\n", reporterID, reportedUser.ID),
+			Body: fmt.Sprintf(
+				"User %s reported user %s.\n\nRun `admin list-reports` to read the report.\n",
+				reporterID,
+				reportedUser.ID,
+			),
 		})
 	})
 }

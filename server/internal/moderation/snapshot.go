@@ -53,7 +53,13 @@ type messageSnapshot struct {
 }
 
 // buildSnapshot returns the JSON of reportedUser's profile and of the job and thread that request names.
-func buildSnapshot(ctx context.Context, tx *postgres.Tx, reporterID uuid.UUID, reportedUser db.User, request api.ReportRequest) ([]byte, error) {
+func buildSnapshot(
+	ctx context.Context,
+	tx *postgres.Tx,
+	reporterID uuid.UUID,
+	reportedUser db.User,
+	request api.ReportRequest,
+) ([]byte, error) {
 	content := snapshot{
 		ThreadID: request.ThreadID,
 		Profile: profileSnapshot{
@@ -103,18 +109,32 @@ func copyJob(ctx context.Context, tx *postgres.Tx, jobID, reporterID, reportedID
 }
 
 // copyMessages returns the latest messages of the two users' thread, oldest first.
-func copyMessages(ctx context.Context, tx *postgres.Tx, threadID, reporterID, reportedID uuid.UUID) ([]messageSnapshot, error) {
-	isShared, err := tx.IsThreadBetweenUsers(ctx, db.IsThreadBetweenUsersParams{ThreadID: threadID, UserID: reporterID, PeerID: reportedID})
+func copyMessages(
+	ctx context.Context,
+	tx *postgres.Tx,
+	threadID, reporterID, reportedID uuid.UUID,
+) ([]messageSnapshot, error) {
+	isShared, err := tx.IsThreadBetweenUsers(ctx, db.IsThreadBetweenUsersParams{
+		ThreadID: threadID,
+		UserID:   reporterID,
+		PeerID:   reportedID,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("get members of thread %s: %w", threadID, err)
 	}
 	if !isShared {
 		return nil, apperror.ErrNotFound
 	}
-	rows, err := tx.ListReportedMessages(ctx, db.ListReportedMessagesParams{ThreadID: threadID, RowLimit: snapshotMessageCount})
+	rows, err := tx.ListReportedMessages(ctx, db.ListReportedMessagesParams{
+		ThreadID: threadID,
+		RowLimit: snapshotMessageCount,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list messages of thread %s: %w", threadID, err)
 	}
 	slices.Reverse(rows)
-	return convert.Slice(rows, func(row db.ListReportedMessagesRow) messageSnapshot { return messageSnapshot(row) }), nil
+	messages := convert.Slice(rows, func(row db.ListReportedMessagesRow) messageSnapshot {
+		return messageSnapshot(row)
+	})
+	return messages, nil
 }

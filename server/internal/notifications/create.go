@@ -72,7 +72,11 @@ func Create(ctx context.Context, tx *postgres.Tx, input Input, userIDs ...uuid.U
 		events = append(events, realtime.Event{Type: realtime.EventNotificationNew, UserID: row.UserID, RefID: row.ID})
 		if templates[input.Type].category == api.PushCategoryJobAlerts {
 			// An alerted performer is not yet a participant of the job, but their job list has changed.
-			events = append(events, realtime.Event{Type: realtime.EventJobUpdated, UserID: row.UserID, RefID: input.JobID})
+			events = append(events, realtime.Event{
+				Type:   realtime.EventJobUpdated,
+				UserID: row.UserID,
+				RefID:  input.JobID,
+			})
 		}
 		if row.HasPushToken {
 			task.NotificationIDs = append(task.NotificationIDs, row.ID)

@@ -103,7 +103,9 @@ func (c JobChange) listChangedTerms(country string) []fieldChange {
 		compareTerm("Start time", func(t JobTerms) string { return formatTimeOfDay(t.StartTime, country) }),
 		compareTerm("End time", func(t JobTerms) string { return formatTimeOfDay(t.EndTime, country) }),
 		compareTerm("Arrival time", func(t JobTerms) string { return formatTimeOfDay(t.ArrivalTime, country) }),
-		compareTerm("Fee", func(t JobTerms) string { return locale.FormatMoney(t.Fee.AmountMinor, t.Fee.Currency, country) }),
+		compareTerm("Fee", func(t JobTerms) string {
+			return locale.FormatMoney(t.Fee.AmountMinor, t.Fee.Currency, country)
+		}),
 		compareTerm("Venue", func(t JobTerms) string { return t.Venue }),
 		compareTerm("Act", func(t JobTerms) string { return t.Act }),
 		compareTerm("Apply-by time", func(t JobTerms) string { return formatDateTime(t.ApplicationDeadline, country) }),

@@ -27,7 +27,11 @@ func NewService(database *postgres.Database, pushSender PushSender) *Service {
 }
 
 // ListNotifications returns a page of the feed of userID, newest first.
-func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, params api.ListNotificationsParams) (api.NotificationPage, error) {
+func (s *Service) ListNotifications(
+	ctx context.Context,
+	userID uuid.UUID,
+	params api.ListNotificationsParams,
+) (api.NotificationPage, error) {
 	page, err := postgres.ParsePage[int64](params.Cursor, params.Limit, math.MaxInt64)
 	if err != nil {
 		return api.NotificationPage{}, err
@@ -40,14 +44,20 @@ func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, param
 	if err != nil {
 		return api.NotificationPage{}, fmt.Errorf("list notifications of user %s: %w", userID, err)
 	}
-	keys, nextCursor := postgres.TrimPage(page, keys, func(key db.ListNotificationKeysRow) int64 { return key.Sequence })
-	views, err := s.loadViews(ctx, convert.Slice(keys, func(key db.ListNotificationKeysRow) uuid.UUID { return key.ID }))
+	keys, nextCursor := postgres.TrimPage(page, keys, func(key db.ListNotificationKeysRow) int64 {
+		return key.Sequence
+	})
+	notificationIDs := convert.Slice(keys, func(key db.ListNotificationKeysRow) uuid.UUID { return key.ID })
+	views, err := s.loadViews(ctx, notificationIDs)
 	return api.NotificationPage{Items: convert.Slice(views, (*view).toAPI), NextCursor: nextCursor}, err
 }
 
 // MarkRead marks one notification of userID as read.
 func (s *Service) MarkRead(ctx context.Context, userID, notificationID uuid.UUID) error {
-	rowCount, err := s.database.MarkNotificationRead(ctx, db.MarkNotificationReadParams{ID: notificationID, UserID: userID})
+	rowCount, err := s.database.MarkNotificationRead(ctx, db.MarkNotificationReadParams{
+		ID:     notificationID,
+		UserID: userID,
+	})
 	if err != nil {
 		return fmt.Errorf("mark notification %s as read: %w", notificationID, err)
 	}

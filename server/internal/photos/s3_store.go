@@ -36,7 +36,8 @@ func newS3Store(cfg config.Photos) (*s3Store, error) {
 
 func (s *s3Store) PutFile(ctx context.Context, photoID uuid.UUID, content []byte) error {
 	options := minio.PutObjectOptions{ContentType: "image/jpeg"}
-	_, err := s.client.Client.PutObject(ctx, s.bucket, formatKey(photoID), bytes.NewReader(content), int64(len(content)), options)
+	reader := bytes.NewReader(content)
+	_, err := s.client.Client.PutObject(ctx, s.bucket, formatKey(photoID), reader, reader.Size(), options)
 	return err
 }
 

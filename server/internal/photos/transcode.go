@@ -27,8 +27,11 @@ const (
 )
 
 var (
-	errUploadTooLarge    = apperror.New(api.ErrorCodePayloadTooLarge, "photo exceeds 10 MiB")
-	errTooManyPixels     = apperror.New(api.ErrorCodePayloadTooLarge, "photo exceeds 50 megapixels or 30,000 pixels on one side")
+	errUploadTooLarge = apperror.New(api.ErrorCodePayloadTooLarge, "photo exceeds 10 MiB")
+	errTooManyPixels  = apperror.New(
+		api.ErrorCodePayloadTooLarge,
+		"photo exceeds 50 megapixels or 30,000 pixels on one side",
+	)
 	errUnsupportedFormat = apperror.New(api.ErrorCodeInvalidPhoto, "photo is not a complete JPEG or PNG image")
 )
 

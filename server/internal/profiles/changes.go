@@ -81,7 +81,11 @@ func normalizeURLs(inputs []string, fieldErrors *apperror.FieldErrors) []string 
 		}
 		address, err := url.Parse(input)
 		if err != nil || !isWebAddress(address) {
-			fieldErrors.Add("recordingUrls", api.FieldErrorCodeInvalid, fmt.Sprintf("must hold an HTTP or HTTPS URL at index %d", index))
+			fieldErrors.Add(
+				"recordingUrls",
+				api.FieldErrorCodeInvalid,
+				fmt.Sprintf("must hold an HTTP or HTTPS URL at index %d", index),
+			)
 			continue
 		}
 		address.Host = strings.ToLower(address.Host)
@@ -94,5 +98,6 @@ func normalizeURLs(inputs []string, fieldErrors *apperror.FieldErrors) []string 
 
 // isWebAddress refuses user information, which can disguise the host of a link.
 func isWebAddress(address *url.URL) bool {
-	return (address.Scheme == "https" || address.Scheme == "http") && address.User == nil && strings.Contains(address.Hostname(), ".")
+	return (address.Scheme == "https" || address.Scheme == "http") && address.User == nil &&
+		strings.Contains(address.Hostname(), ".")
 }

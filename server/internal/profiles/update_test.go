@@ -29,7 +29,8 @@ func TestRefusedUpdateChangesNothing(t *testing.T) {
 	user := servertest.New(t).SignUp()
 	expected := user.GetMe()
 
-	user.TryUpdateMe(api.UpdateUserRequest{Bio: new("Drummer"), ActKinds: &[]api.ActKind{}}).RequireFieldError("actKinds", api.FieldErrorCodeRequired)
+	response := user.TryUpdateMe(api.UpdateUserRequest{Bio: new("Drummer"), ActKinds: &[]api.ActKind{}})
+	response.RequireFieldError("actKinds", api.FieldErrorCodeRequired)
 
 	require.Equal(t, expected, user.GetMe())
 }
@@ -53,13 +54,15 @@ func TestUpdateOfHomeChangesTown(t *testing.T) {
 func TestUpdateRequiresBothHomeCoordinates(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
-	user.TryUpdateMe(api.UpdateUserRequest{HomeLat: new(53.96)}).RequireFieldError("homeLng", api.FieldErrorCodeRequired)
+	response := user.TryUpdateMe(api.UpdateUserRequest{HomeLat: new(53.96)})
+	response.RequireFieldError("homeLng", api.FieldErrorCodeRequired)
 }
 
 func TestUpdateRefusesSkillOfAbsentActKind(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
-	user.TryUpdateMe(api.UpdateUserRequest{Skills: &[]api.Skill{api.SkillCrewLighting}}).RequireFieldError("skills", api.FieldErrorCodeInvalid)
+	response := user.TryUpdateMe(api.UpdateUserRequest{Skills: &[]api.Skill{api.SkillCrewLighting}})
+	response.RequireFieldError("skills", api.FieldErrorCodeInvalid)
 }
 
 func TestRemovingActKindRemovesItsSkills(t *testing.T) {
@@ -86,7 +89,9 @@ func TestRemovingPerformerRoleEndsStandby(t *testing.T) {
 func TestUpdateNormalizesRecordingURLs(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
-	account := user.UpdateMe(api.UpdateUserRequest{RecordingUrls: &[]string{" Example.com/Watch?v=aB ", "HTTPS://example.com/Watch?v=aB"}})
+	account := user.UpdateMe(api.UpdateUserRequest{
+		RecordingUrls: &[]string{" Example.com/Watch?v=aB ", "HTTPS://example.com/Watch?v=aB"},
+	})
 
 	require.Equal(t, []string{"https://example.com/Watch?v=aB"}, account.RecordingUrls)
 }
@@ -94,7 +99,13 @@ func TestUpdateNormalizesRecordingURLs(t *testing.T) {
 func TestUpdateRefusesRecordingURLThatIsNotWebAddress(t *testing.T) {
 	user := servertest.New(t).SignUp()
 
-	for _, input := range []string{"my demo", "javascript:alert(1)", "ftp://example.com/demo", "https://example.com@example.net"} {
-		user.TryUpdateMe(api.UpdateUserRequest{RecordingUrls: &[]string{input}}).RequireFieldError("recordingUrls", api.FieldErrorCodeInvalid)
+	for _, input := range []string{
+		"my demo",
+		"javascript:alert(1)",
+		"ftp://example.com/demo",
+		"https://example.com@example.net",
+	} {
+		response := user.TryUpdateMe(api.UpdateUserRequest{RecordingUrls: &[]string{input}})
+		response.RequireFieldError("recordingUrls", api.FieldErrorCodeInvalid)
 	}
 }

@@ -109,7 +109,8 @@ func (s *Server) ObserveTask(ctx context.Context, task *rivertype.JobRow, runTas
 	err := runTask(ctx)
 	if err != nil {
 		s.metrics.taskFailures.WithLabelValues(task.Kind).Inc()
-		s.Logger.ErrorContext(ctx, "task failed", "kind", task.Kind, "task_id", task.ID, "attempt", task.Attempt, "error", err)
+		s.Logger.ErrorContext(ctx, "task failed",
+			"kind", task.Kind, "task_id", task.ID, "attempt", task.Attempt, "error", err)
 	}
 	return err
 }

@@ -94,7 +94,7 @@ func (s *Server) Close() {
 func reportCapabilities(ctx context.Context, deps Dependencies) api.Config {
 	hasProvider := func(capability string, provider any) bool {
 		if provider == nil {
-			deps.Logger.WarnContext(ctx, "capability is unavailable because it has no provider", "capability", capability)
+			deps.Logger.WarnContext(ctx, "capability is unavailable: it has no provider", "capability", capability)
 		}
 		return provider != nil
 	}
