@@ -25,6 +25,8 @@ const (
 	maxConcurrentTasks = 10
 	taskTimeout        = time.Minute
 
+	// River fetches at most maxConcurrentTasks per cooldown, so its default of 100 ms allows 100 tasks a second.
+	taskFetchCooldown = 10 * time.Millisecond
 	// taskRescueDelay is how long the task of a crashed instance waits. River's default is an hour.
 	taskRescueDelay = 2 * time.Minute
 )
@@ -89,6 +91,7 @@ func (s *Server) workTasks(ctx context.Context) error {
 		Workers:              s.Workers,
 		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentTasks}},
 		Middleware:           []rivertype.Middleware{river.WorkerMiddlewareFunc(s.ObserveTask)},
+		FetchCooldown:        taskFetchCooldown,
 		JobTimeout:           taskTimeout,
 		RescueStuckJobsAfter: taskRescueDelay,
 		SoftStopTimeout:      shutdownTimeout,
