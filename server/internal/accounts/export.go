@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"regexp"
 	"strings"
 
 	"github.com/google/uuid"
@@ -12,8 +11,6 @@ import (
 	"understudy/server/internal/api"
 	"understudy/server/internal/convert"
 )
-
-var wordBoundaryPattern = regexp.MustCompile(`_[a-z]`)
 
 // ExportData returns the stored records of userID, keyed by kind.
 func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (api.DataExport, error) {
@@ -32,10 +29,7 @@ func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (api.DataExp
 func renameKeys(object map[string]any) map[string]any {
 	renamed := make(map[string]any, len(object))
 	for key, value := range object {
-		key = wordBoundaryPattern.ReplaceAllStringFunc(key, func(match string) string {
-			return strings.ToUpper(match[1:])
-		})
-		renamed[key] = renameNestedKeys(value)
+		renamed[toCamelCase(key)] = renameNestedKeys(value)
 	}
 	return renamed
 }
@@ -49,4 +43,13 @@ func renameNestedKeys(value any) any {
 	default:
 		return value
 	}
+}
+
+// toCamelCase converts a name in snake case, which has no empty word.
+func toCamelCase(name string) string {
+	words := strings.Split(name, "_")
+	for index := 1; index < len(words); index++ {
+		words[index] = strings.ToUpper(words[index][:1]) + words[index][1:]
+	}
+	return strings.Join(words, "")
 }
