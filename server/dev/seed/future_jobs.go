@@ -74,7 +74,9 @@ func addBookings(t *timeline, u users) {
 	u.rosa.postJob(t.now.Add(-6*day), weddingDrums, t.getFutureDate(10)).
 		bookPerformer(u.jude, "").
 		waitUntil(t.now.Add(-3*day)).
-		sendMessages(u.jude, "Sorry, Jude. The couple have moved the wedding to next year.", "These things happen. Keep me in mind.").
+		sendMessages(u.jude,
+			"Sorry, Jude. The couple have moved the wedding to next year.",
+			"These things happen. Keep me in mind.").
 		cancelJob()
 
 	u.rosa.postJob(t.now.Add(-5*day), receptionKeys, t.getFutureDate(11)).

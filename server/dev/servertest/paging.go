@@ -14,9 +14,8 @@ func ListAllPages[Item any](user *User, path string, pageSize int) []Item {
 	var items []Item
 	var current page
 	for {
-		current = Decode[page](
-			user.Request(http.MethodGet, fmt.Sprintf("%s?limit=%d&cursor=%s", path, pageSize, current.NextCursor), nil),
-		)
+		pagePath := fmt.Sprintf("%s?limit=%d&cursor=%s", path, pageSize, current.NextCursor)
+		current = Decode[page](user.Request(http.MethodGet, pagePath, nil))
 		items = append(items, current.Items...)
 		if current.NextCursor == "" {
 			return items

@@ -13,9 +13,8 @@ import (
 )
 
 func searchTowns(server *servertest.Server, query string) []api.Town {
-	return servertest.Decode[api.TownList](
-		server.Anonymous.Request(http.MethodGet, "/towns?country=GB&query="+url.QueryEscape(query), nil),
-	).Items
+	response := server.Anonymous.Request(http.MethodGet, "/towns?country=GB&query="+url.QueryEscape(query), nil)
+	return servertest.Decode[api.TownList](response).Items
 }
 
 func TestSearchTownsReturnsZoneAndCurrency(t *testing.T) {

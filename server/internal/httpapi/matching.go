@@ -49,11 +49,8 @@ func (h *handler) RemoveUnavailableDate(
 	ctx context.Context,
 	request api.RemoveUnavailableDateRequestObject,
 ) (api.RemoveUnavailableDateResponseObject, error) {
-	return api.RemoveUnavailableDate204Response{}, h.Matching.RemoveUnavailableDate(
-		ctx,
-		getUserID(ctx),
-		request.Date.Time,
-	)
+	err := h.Matching.RemoveUnavailableDate(ctx, getUserID(ctx), request.Date.Time)
+	return api.RemoveUnavailableDate204Response{}, err
 }
 
 func (h *handler) ListFavorites(

@@ -63,14 +63,8 @@ func applyTimes(job *db.Job, request api.JobRequest, fieldErrors *apperror.Field
 // validateTimes checks the times of job. An instant is compared with now only if it differs from
 // that of previous, so that a job's notes stay editable after its deadline or start.
 func validateTimes(previous, job db.Job, now time.Time, fieldErrors *apperror.FieldErrors) {
-	switch {
-	case job.StartsAt.Equal(previous.StartsAt):
-	case job.LocalDate.Before(geo.GetLocalDate(now, job.TimeZone)):
-		fieldErrors.Add("date", api.FieldErrorCodeInPast, "must not be before today at the venue")
-	case !job.StartsAt.After(now):
-		fieldErrors.Add("startTime", api.FieldErrorCodeInPast, "must be in the future")
-	case job.StartsAt.After(now.Add(maxLeadTime)):
-		fieldErrors.Add("date", api.FieldErrorCodeTooFarAhead, "must be at most 365 days ahead")
+	if !job.StartsAt.Equal(previous.StartsAt) {
+		validateStart(job, now, fieldErrors)
 	}
 
 	switch duration := job.EndsAt.Sub(job.StartsAt); {
@@ -80,11 +74,12 @@ func validateTimes(previous, job db.Job, now time.Time, fieldErrors *apperror.Fi
 		fieldErrors.Add("endTime", api.FieldErrorCodeDurationTooLong, "must be at most 24 hours after startTime")
 	}
 
-	switch deadline := job.ApplicationDeadline; {
+	deadline := job.ApplicationDeadline
+	isNewEarlyDeadline := deadline.Before(job.StartsAt) && !deadline.Equal(previous.ApplicationDeadline)
+	switch {
 	case deadline.After(job.StartsAt):
 		fieldErrors.Add("applicationDeadlineTime", api.FieldErrorCodeAfterStart, "must not be after the start")
-	case deadline.Equal(job.StartsAt), deadline.Equal(previous.ApplicationDeadline):
-	case !deadline.After(now):
+	case isNewEarlyDeadline && !deadline.After(now):
 		fieldErrors.Add("applicationDeadlineTime", api.FieldErrorCodeInPast, "must be in the future")
 	}
 
@@ -93,6 +88,17 @@ func validateTimes(previous, job db.Job, now time.Time, fieldErrors *apperror.Fi
 		if lead < 0 && lead+day > maxOvernightArrivalLead {
 			fieldErrors.Add("arrivalTime", api.FieldErrorCodeAfterStart, "must not be after startTime")
 		}
+	}
+}
+
+func validateStart(job db.Job, now time.Time, fieldErrors *apperror.FieldErrors) {
+	switch {
+	case job.LocalDate.Before(geo.GetLocalDate(now, job.TimeZone)):
+		fieldErrors.Add("date", api.FieldErrorCodeInPast, "must not be before today at the venue")
+	case !job.StartsAt.After(now):
+		fieldErrors.Add("startTime", api.FieldErrorCodeInPast, "must be in the future")
+	case job.StartsAt.After(now.Add(maxLeadTime)):
+		fieldErrors.Add("date", api.FieldErrorCodeTooFarAhead, "must be at most 365 days ahead")
 	}
 }
 

@@ -78,12 +78,8 @@ func (s *Service) addPerformerFields(
 	if err != nil {
 		return api.Job{}, fmt.Errorf("get availability for job %s: %w", job.ID, err)
 	}
-	switch {
-	case availability == nil, !jobmodel.IsListed(job, now):
-	case availability.HasOverlappingBooking:
-		view.ScheduleConflict = new(api.ScheduleConflictBooking)
-	case availability.HasUnavailableDate:
-		view.ScheduleConflict = new(api.ScheduleConflictUnavailableDate)
+	if availability != nil && jobmodel.IsListed(job, now) {
+		view.ScheduleConflict = findScheduleConflict(*availability)
 	}
 
 	application, err := s.database.GetViewerApplication(ctx, db.GetViewerApplicationParams{
@@ -106,6 +102,17 @@ func (s *Service) addPerformerFields(
 	view.ApplicationStatus = &view.Application.Status
 	view.AllowedActions = listPerformerActions(job, &application, viewerID, now)
 	return view, nil
+}
+
+func findScheduleConflict(availability db.GetJobPerformerRow) *api.ScheduleConflict {
+	switch {
+	case availability.HasOverlappingBooking:
+		return new(api.ScheduleConflictBooking)
+	case availability.HasUnavailableDate:
+		return new(api.ScheduleConflictUnavailableDate)
+	default:
+		return nil
+	}
 }
 
 func (s *Service) toPublicView(job db.Job, now time.Time) api.Job {

@@ -66,7 +66,9 @@ func TestBookedJobHidesHiringDetailsFromStranger(t *testing.T) {
 
 	body := string(server.SignUp().TryGetJob(booking.JobID).Body)
 
-	for _, field := range []string{"address", "accessNotes", "bookedPerformerId", "bookingId", "applicantCount", "alertedCount"} {
+	for _, field := range []string{
+		"address", "accessNotes", "bookedPerformerId", "bookingId", "applicantCount", "alertedCount",
+	} {
 		require.NotContains(t, body, field)
 	}
 }

@@ -69,9 +69,8 @@ func TestHighlightShowsThreePerformersWithApplicantsFirst(t *testing.T) {
 func TestRecentJobsHoldLatestOfEachTitleAndVenue(t *testing.T) {
 	booker := servertest.New(t).SignUp()
 	createCancelledJob := func(actKind api.ActKind, startOffset time.Duration) uuid.UUID {
-		return booker.CancelJob(
-			booker.CreateJob(servertest.JobOptions{ActKind: actKind, StartOffset: startOffset}).ID,
-		).ID
+		job := booker.CreateJob(servertest.JobOptions{ActKind: actKind, StartOffset: startOffset})
+		return booker.CancelJob(job.ID).ID
 	}
 	createCancelledJob(api.ActKindDj, time.Hour)
 	hostJobID := createCancelledJob(api.ActKindHost, 2*time.Hour)

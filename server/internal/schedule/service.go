@@ -26,6 +26,8 @@ var activeStatuses = convert.Strings[string]([]api.ScheduleStatus{
 	api.ScheduleStatusApplied,
 })
 
+var errInvalidMonth = apperror.NewFieldError("month", api.FieldErrorCodeInvalid, "must have the format YYYY-MM")
+
 // Service reads schedules.
 type Service struct {
 	database *postgres.Database
@@ -79,11 +81,7 @@ func (s *Service) ListSchedule(
 func (s *Service) ListMonth(ctx context.Context, userID uuid.UUID, month string) (api.ScheduleItemList, error) {
 	firstDate, err := time.Parse("2006-01", month)
 	if err != nil {
-		return api.ScheduleItemList{}, apperror.NewFieldError(
-			"month",
-			api.FieldErrorCodeInvalid,
-			"must have the format YYYY-MM",
-		)
+		return api.ScheduleItemList{}, errInvalidMonth
 	}
 	rows, err := s.database.ListScheduleEntriesByDate(ctx, db.ListScheduleEntriesByDateParams{
 		UserID: userID, DateFrom: firstDate, DateBefore: firstDate.AddDate(0, 1, 0),
@@ -91,11 +89,8 @@ func (s *Service) ListMonth(ctx context.Context, userID uuid.UUID, month string)
 	if err != nil {
 		return api.ScheduleItemList{}, fmt.Errorf("list schedule entries of %s: %w", month, err)
 	}
-	items, err := s.loadItems(
-		ctx,
-		userID,
-		convert.Slice(rows, func(row db.ListScheduleEntriesByDateRow) entry { return entry(row) }),
-	)
+	entries := convert.Slice(rows, func(row db.ListScheduleEntriesByDateRow) entry { return entry(row) })
+	items, err := s.loadItems(ctx, userID, entries)
 	return api.ScheduleItemList{Items: items}, err
 }
 

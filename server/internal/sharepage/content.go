@@ -45,17 +45,13 @@ func GetJobPage(ctx context.Context, database *postgres.Database, jobID uuid.UUI
 	}
 
 	country, zone := geo.FindNearestTown(job.Lat, job.Lng).Country, geo.MustLoadZone(job.TimeZone)
+	startTime := locale.FormatTime(job.StartsAt.In(zone), country)
+	endTime := locale.FormatTime(job.EndsAt.In(zone), country)
 	details := JobDetails{
-		Town: job.Town,
-		Date: locale.FormatDate(job.LocalDate, country),
-		Times: locale.FormatTime(
-			job.StartsAt.In(zone),
-			country,
-		) + "–" + locale.FormatTime(
-			job.EndsAt.In(zone),
-			country,
-		),
-		Fee: locale.FormatMoney(job.FeeMinor, job.Currency, country),
+		Town:  job.Town,
+		Date:  locale.FormatDate(job.LocalDate, country),
+		Times: startTime + "–" + endTime,
+		Fee:   locale.FormatMoney(job.FeeMinor, job.Currency, country),
 	}
 	return Page{
 		StatusCode:  http.StatusOK,

@@ -48,7 +48,8 @@ func TestJobPageOmitsTextWrittenByBooker(t *testing.T) {
 
 	venue := request.Venue
 	for _, text := range []string{
-		booker.DisplayName, *request.Title, *request.Notes, *request.Bring, *request.PaymentTerms, venue.Name, venue.Address, *venue.AccessNotes,
+		booker.DisplayName, *request.Title, *request.Notes, *request.Bring, *request.PaymentTerms,
+		venue.Name, venue.Address, *venue.AccessNotes,
 	} {
 		require.NotContains(t, markup, text)
 	}

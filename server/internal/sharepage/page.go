@@ -9,7 +9,8 @@ import (
 	"sync"
 )
 
-const contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; frame-ancestors 'none'"
+const contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; " +
+	"frame-ancestors 'none'"
 
 //go:embed assets/*.css assets/*.gohtml assets/*.woff2
 var assets embed.FS
