@@ -10,11 +10,14 @@ import { goBack } from '@/utils/navigation';
 import { PhoneVerificationFlow } from './components/PhoneVerificationFlow';
 import { setVerifiedPhone } from './verifiedPhoneStore';
 
-function handleVerified({ token, user, signupToken }: PhoneVerification, phone: string): void {
+function handleVerified(
+  { token, user, signupToken }: PhoneVerification,
+  formattedPhone: string,
+): void {
   if (token && user) {
     startSession({ token, user });
   } else if (signupToken) {
-    setVerifiedPhone({ phone, signupToken });
+    setVerifiedPhone({ formattedPhone, signupToken });
     router.dismissTo('/sign-up');
   }
 }

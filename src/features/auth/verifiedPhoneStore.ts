@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface VerifiedPhone {
-  phone: string;
+  formattedPhone: string;
   signupToken: string;
 }
 

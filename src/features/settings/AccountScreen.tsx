@@ -17,8 +17,8 @@ import { useExportData } from './hooks/useAccountData';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { email, phone, dob, hasPassword } = useCurrentUser();
-  const hasPhoneSettings = useServerConfig()?.sms !== false || Boolean(phone);
+  const { email, formattedPhone, dob, hasPassword } = useCurrentUser();
+  const hasPhoneSettings = useServerConfig()?.sms !== false || Boolean(formattedPhone);
   const exportData = useExportData();
 
   return (
@@ -31,8 +31,8 @@ export function AccountScreen(): ReactElement {
           <ListRow
             icon={Smartphone}
             label={t('settings.account.phone')}
-            description={phone}
-            value={phone ? null : t('settings.account.addPhone')}
+            description={formattedPhone}
+            value={formattedPhone ? null : t('settings.account.addPhone')}
             onPress={() => router.navigate('/settings/phone')}
           />
         )}

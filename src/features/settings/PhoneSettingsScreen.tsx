@@ -21,7 +21,7 @@ import { usePreferences } from './hooks/usePreferences';
 
 export function PhoneSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useCurrentUser();
+  const { formattedPhone } = useCurrentUser();
   const [{ sharePhone }, savePreferences] = usePreferences();
   const verification = useDisclosure();
 
@@ -43,12 +43,12 @@ export function PhoneSettingsScreen(): ReactElement {
   }
   return (
     <DetailScreen title={t('settings.account.phone')}>
-      {phone ? (
+      {formattedPhone ? (
         <>
           <RowGroup>
             <ListRow
               icon={Smartphone}
-              label={phone}
+              label={formattedPhone}
               value={t('settings.phone.change')}
               onPress={verification.open}
             />

@@ -104,7 +104,7 @@ describe('by phone', () => {
     await fillField('Mobile number', '085 012 3456');
     await pressButton('Send code');
 
-    expect(await screen.findByText('We sent it to +353850123456.')).toBeOnTheScreen();
+    expect(await screen.findByText('We sent it to +353 85 012 3456.')).toBeOnTheScreen();
   });
 
   test('an impossible number is reported under its field', async () => {
@@ -140,7 +140,7 @@ describe('by phone', () => {
 
     await fillField('Six-digit code', wrongCode + (await getSentCode(phone)));
 
-    expect(await screen.findByText(`${phone} is verified.`)).toBeOnTheScreen();
+    expect(await screen.findByText('+44 7400 123406 is verified.')).toBeOnTheScreen();
   });
 
   test('a code is refused after 10 minutes', async () => {

@@ -46,7 +46,7 @@ export function AccountStep({ onSubmit }: { onSubmit: () => void }): ReactElemen
           icon={ShieldCheck}
           action={{ label: t('auth.signUp.useEmail'), onPress: () => setVerifiedPhone(null) }}
         >
-          {t('auth.signUp.verifiedPhone', { phone: verifiedPhone.phone })}
+          {t('auth.signUp.verifiedPhone', { phone: verifiedPhone.formattedPhone })}
         </Notice>
       ) : (
         <>

@@ -26,7 +26,7 @@ export function PhoneCodeStep<Result>({
   onBack,
 }: PhoneCodeStepProps<Result>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isSubmitting } = usePhoneCodeForm(sentCode.phone, verifier);
+  const { form, submit, isSubmitting } = usePhoneCodeForm(sentCode, verifier);
   const elapsedMs = Math.max(useNow().getTime() - sentCode.sentAt, 0);
   const remainingMs = sentCode.expiresInSeconds * 1000 - elapsedMs;
   useAndroidBack(onBack);
@@ -38,7 +38,7 @@ export function PhoneCodeStep<Result>({
     >
       <ScreenIntro
         title={t('auth.code.title')}
-        subtitle={t('auth.code.sentTo', { phone: sentCode.phone })}
+        subtitle={t('auth.code.sentTo', { phone: sentCode.formattedPhone })}
       />
       <FormProvider {...form}>
         <CodeField

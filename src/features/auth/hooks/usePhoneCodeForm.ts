@@ -4,20 +4,20 @@ import { z } from 'zod/v3';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { applyFieldErrors } from '@/lib/fieldErrors';
-import type { VerifyPhoneRequest } from '@/types/api';
+import type { CodeDelivery, VerifyPhoneRequest } from '@/types/api';
 import type { SubmittableForm } from '@/types/forms';
 
 import { codeSchema, verificationErrorOverrides } from '../schemas';
 
 export interface PhoneVerifier<Result> {
   verifyCode: (request: VerifyPhoneRequest) => Promise<Result>;
-  onVerified: (result: Result, phone: string) => void;
+  onVerified: (result: Result, formattedPhone: string) => void;
 }
 
 const phoneCodeSchema = z.object({ code: codeSchema });
 
 export function usePhoneCodeForm<Result>(
-  phone: string,
+  { phone, formattedPhone }: CodeDelivery,
   { verifyCode, onVerified }: PhoneVerifier<Result>,
 ): SubmittableForm<{ code: string }> {
   const form = useForm({
@@ -26,7 +26,7 @@ export function usePhoneCodeForm<Result>(
   });
   const verification = useApiMutation({
     mutationFn: verifyCode,
-    onSuccess: (result) => onVerified(result, phone),
+    onSuccess: (result) => onVerified(result, formattedPhone),
     onError: (error) => applyFieldErrors(form, error, verificationErrorOverrides),
   });
 
