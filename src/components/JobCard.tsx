@@ -3,20 +3,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Divider, Row, Text } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { JobSummary, User } from '@/types/api';
-import { formatDate } from '@/utils/dates';
+import { formatShortDay } from '@/utils/dates';
 import { formatDistance, getDistanceKm } from '@/utils/distance';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatJobTimes } from '@/utils/times';
 
 import { ActKindTile } from './ActKindTile';
+import { getNow } from '@/stores/clockStore';
 
 interface JobCardProps {
   job: JobSummary;
   badge?: ReactNode;
   /** The badge's text for screen readers, which read the card as one element. */
   badgeLabel?: string;
-  /** Ends the line of venue and town. For a performer it defaults to the distance from home. */
+  /** Ends the line of venue and town. Without `showDate`, a performer's default is the distance. */
   detail?: string | null;
   /** An agreed fee, shown instead of the posted one. */
   feeMinor?: number;
@@ -40,10 +41,10 @@ export function JobCard({
 }: JobCardProps): ReactElement {
   const user = useCurrentUser();
   const details = joinDetails([
-    showDate && formatDate(job.date),
+    showDate && formatShortDay(job.date, getNow()),
     job.venueSnapshot.name,
     job.venueSnapshot.town,
-    detail ?? (job.bookerId !== user.id && formatDistanceFromHome(job, user)),
+    detail ?? (!showDate && job.bookerId !== user.id && formatDistanceFromHome(job, user)),
   ]);
   const times = formatJobTimes(job);
   const fee = formatMoney(feeMinor, job.currency);

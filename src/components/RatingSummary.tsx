@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '@/components/ui';
 import { describeRating, type RatingTotals } from '@/utils/ratings';
 import { joinDetails } from '@/utils/text';
+import { StyleSheet, View } from 'react-native';
 
 interface RatingSummaryProps extends RatingTotals {
   detail?: string | null;
@@ -24,12 +25,19 @@ export function RatingSummary({
   return (
     <Row
       gap="xs"
+      align="flex-start"
       accessible
       role="group"
       accessibilityLabel={joinDetails([describeRating({ ratingAvg, ratingCount }), detail])}
     >
-      <Icon icon={Star} size={12} color="warning" isFilled />
+      <View style={styles.star}>
+        <Icon icon={Star} size={12} color="warning" isFilled />
+      </View>
       <Text variant="caption">{joinDetails([`${average} (${ratingCount})`, detail])}</Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  star: { paddingTop: 3 },
+});

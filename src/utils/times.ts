@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { JobSummary } from '@/types/api';
 
-import { formatRelativeDay, toLocalTime, type Instant } from './dates';
+import { formatShortDay, toLocalTime, type Instant } from './dates';
 import { uses24HourClock } from './locale';
 
 type JobZone = Pick<JobSummary, 'startsAt' | 'utcOffsetMinutes' | 'timeZoneLabel'>;
@@ -41,5 +41,5 @@ export function formatJobTimes(job: JobTimes): string {
 
 /** "Today 21:00–01:00" */
 export function formatJobSchedule(job: JobTimes & Pick<JobSummary, 'date'>, now: Instant): string {
-  return `${formatRelativeDay(job.date, now)} ${formatJobTimes(job)}`;
+  return `${formatShortDay(job.date, now)} ${formatJobTimes(job)}`;
 }

@@ -9,6 +9,7 @@ import { Column } from './Column';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -20,6 +21,7 @@ interface EmptyStateProps {
 }
 
 const RING_DIAMETERS = [168, 124, 84] as const;
+const SMALL_RING_DIAMETERS = [84, 64, 44] as const;
 
 export function EmptyState({
   icon,
@@ -29,10 +31,17 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const diameters = isShortWindow ? SMALL_RING_DIAMETERS : RING_DIAMETERS;
+
   return (
-    <Column align="center" justify="center" style={styles.container}>
-      <View style={styles.rings}>
-        {RING_DIAMETERS.map((diameter) => (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.container, !isShortWindow && styles.padded]}
+    >
+      <View style={[styles.rings, { width: diameters[0], height: diameters[0] }]}>
+        {diameters.map((diameter) => (
           <View
             key={diameter}
             style={[
@@ -41,7 +50,7 @@ export function EmptyState({
             ]}
           />
         ))}
-        <Icon icon={icon} size={36} color={tone} />
+        <Icon icon={icon} size={isShortWindow ? 24 : 36} color={tone} />
       </View>
       <Text variant="heading" role="heading" align="center">
         {title}
@@ -58,13 +67,9 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
-  rings: {
-    width: RING_DIAMETERS[0],
-    height: RING_DIAMETERS[0],
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  container: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  padded: { paddingVertical: spacing.xl },
+  rings: { alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', borderRadius: radii.full, opacity: 0.8 },
   actions: { marginTop: spacing.sm },
 });

@@ -22,7 +22,7 @@ const MAX_COLUMN_FONT_SCALE = 1.3;
 export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
   const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
   const factStyle = isStacked ? styles.stackedFact : styles.fact;
-  const dividerStyle = isStacked ? styles.topDivider : styles.leftDivider;
+  const laterFactStyle = isStacked ? styles.laterStackedFact : styles.laterFact;
 
   return (
     <Row gap="none" align="stretch" wrap={isStacked} style={styles.row}>
@@ -31,7 +31,7 @@ export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
           key={fact.label}
           accessible
           gap="none"
-          style={[factStyle, index > 0 && dividerStyle]}
+          style={[factStyle, index > 0 && laterFactStyle]}
         >
           <Text variant="overline" numberOfLines={1} adjustsFontSizeToFit>
             {fact.label}
@@ -49,8 +49,14 @@ export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
-  fact: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs },
+  fact: { flexGrow: 1, minWidth: '28%', paddingVertical: spacing.md, paddingRight: spacing.xs },
   stackedFact: { width: '100%', paddingVertical: spacing.md },
-  topDivider: { borderTopWidth: 1, borderColor: colors.border },
-  leftDivider: { paddingLeft: spacing.md, borderLeftWidth: 1, borderColor: colors.border },
+  laterStackedFact: { borderTopWidth: 1, borderColor: colors.border },
+  // Only the later facts shrink, so that a fee never breaks.
+  laterFact: {
+    flexShrink: 1,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 });

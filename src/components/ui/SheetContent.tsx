@@ -64,7 +64,11 @@ export function SheetContent({
                 <Text variant="heading" role="heading" numberOfLines={3}>
                   {title}
                 </Text>
-                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+                {subtitle ? (
+                  <Text variant="caption" numberOfLines={3}>
+                    {subtitle}
+                  </Text>
+                ) : null}
               </Column>
               <IconButton icon={X} accessibilityLabel={t('ui.close')} onPress={onClose} />
             </Row>

@@ -42,7 +42,7 @@ export function TabScreen({
       <Column style={styles.header}>
         <Row>
           <Column gap="none" flex>
-            <Text variant="overline" numberOfLines={1}>
+            <Text variant="overline" numberOfLines={1} ellipsizeMode="middle">
               {overline}
             </Text>
             <Text variant="title" role="heading" numberOfLines={1}>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,32 +42,39 @@ export function ToastHost(): ReactElement | null {
       entering={FadeInUp}
       exiting={FadeOutUp}
       pointerEvents="box-none"
-      style={[styles.toast, { top: insets.top + spacing.sm }]}
+      style={[styles.container, { top: insets.top + spacing.sm }]}
     >
-      <Row flex role="status" style={styles.message}>
-        <Icon icon={toastIcons[tone]} color={tone} />
-        <Text flex>{message}</Text>
-      </Row>
-      {action && (
-        <Button
-          variant="link"
-          label={action.label}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
+      <View style={styles.toast}>
+        <Row role="status" style={styles.message}>
+          <Icon icon={toastIcons[tone]} color={tone} />
+          <Text>{message}</Text>
+        </Row>
+        {action && (
+          <Button
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
     zIndex: 1,
+    alignItems: 'center',
+  },
+  toast: {
+    maxWidth: '100%',
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -78,5 +85,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   // Presses pass through to the header under the toast.
-  message: { paddingVertical: spacing.lg, pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Column, Text } from '@/components/ui';
@@ -9,14 +9,13 @@ import { Wordmark } from '@/components/Wordmark';
 import { spacing } from '@/constants/theme';
 
 import { Spotlight } from './components/Spotlight';
-
-const MIN_REGULAR_HEIGHT = 660;
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
-  const buttonSize = isCompact ? 'small' : 'large';
+  const isShortWindow = useIsShortWindow();
+  const buttonSize = isShortWindow ? 'small' : 'large';
 
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -29,10 +28,10 @@ export function WelcomeScreen(): ReactElement {
           <Text variant="overline" color="accent">
             {t('auth.welcome.overline')}
           </Text>
-          <Text variant={isCompact ? 'title' : 'display'} role="heading">
+          <Text variant={isShortWindow ? 'title' : 'display'} role="heading">
             {t('auth.welcome.title')}
           </Text>
-          <Text variant={isCompact ? 'body' : 'lead'} color="secondary">
+          <Text variant={isShortWindow ? 'body' : 'lead'} color="secondary">
             {t('auth.welcome.subtitle')}
           </Text>
         </Column>

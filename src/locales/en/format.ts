@@ -10,9 +10,9 @@ export const format = {
   ageMinutes: '{{count}}m',
   ageHours: '{{count}}h',
   ageDays: '{{count}}d',
-  km: '{{count}} km',
-  miles_one: '{{count}} mile',
-  miles_other: '{{count}} miles',
+  km: '{{count}}\u00a0km',
+  miles_one: '{{count}}\u00a0mile',
+  miles_other: '{{count}}\u00a0miles',
   upTo: 'Up to {{distance}}',
-  lessThan: '< {{distance}}',
+  lessThan: '<\u00a0{{distance}}',
 };

@@ -14,6 +14,9 @@ test.each([
   [25, 'miles', '16 miles'],
   [1.6, 'miles', '1 mile'],
   [0, 'miles', '< 1 mile'],
-] as const)('formats %d km in %s as "%s"', (distanceKm, unit, expected) => {
-  expect(formatDistance(distanceKm, unit)).toBe(expected);
-});
+] as const)(
+  'formats %d km in %s as "%s", with non-breaking spaces',
+  (distanceKm, unit, expected) => {
+    expect(formatDistance(distanceKm, unit)).toBe(expected.replaceAll(' ', '\u00a0'));
+  },
+);

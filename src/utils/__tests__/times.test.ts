@@ -28,7 +28,7 @@ test('shows venue-local times with a zone label on a device in another zone', ()
 });
 
 test('a job just after midnight keeps its venue-local date', () => {
-  expect(formatJobSchedule(LONDON_JOB, '2027-06-01T12:00:00Z')).toMatch(/^Sun,? 13 June 00:30/);
+  expect(formatJobSchedule(LONDON_JOB, '2027-06-01T12:00:00Z')).toMatch(/^Sun,? 13 Jun 00:30/);
 });
 
 test.each([

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import { scheduleStatusVisuals } from '@/features/schedule/scheduleStatus';
 import { useNow } from '@/hooks/useNow';
 import type { Thread } from '@/types/api';
-import { formatRelativeDay } from '@/utils/dates';
+import { formatShortDay } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatVenueTime } from '@/utils/times';
@@ -30,7 +30,7 @@ export function PinnedJob({ thread }: { thread: Thread }): ReactElement {
     status === 'filled'
       ? { label: t('chat.filled') }
       : { label: t(`schedule.statuses.${status}`), tone: scheduleStatusVisuals[status].tone };
-  const start = `${formatRelativeDay(job.date, now)} ${formatVenueTime(job.startTime, job)}`;
+  const start = `${formatShortDay(job.date, now)} ${formatVenueTime(job.startTime, job)}`;
   const detail = joinDetails([start, formatMoney(feeMinor, job.currency)]);
 
   return (

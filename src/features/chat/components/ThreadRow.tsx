@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components/ui';
 import type { Thread } from '@/types/api';
-import { formatRelativeDay } from '@/utils/dates';
+import { formatShortDay } from '@/utils/dates';
 import { formatAge } from '@/utils/durations';
 import { joinDetails } from '@/utils/text';
 
@@ -20,7 +20,7 @@ export function ThreadRow({ thread, now, onPress }: ThreadRowProps): ReactElemen
   const { peer, job, lastMessage, unreadCount } = thread;
   const preview = useThreadPreview(thread);
   const isUnread = unreadCount > 0;
-  const jobLine = joinDetails([job.title, formatRelativeDay(job.date, now)]);
+  const jobLine = joinDetails([job.title, formatShortDay(job.date, now)]);
   const age = lastMessage && formatAge(lastMessage.sentAt, now);
 
   return (

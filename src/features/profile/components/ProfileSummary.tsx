@@ -21,7 +21,7 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
           <Row>
             <Avatar user={user} size={72} />
             <Column gap="none" flex>
-              <Row gap="sm">
+              <Row gap="sm" wrap style={{ rowGap: 0 }}>
                 <Text variant="heading" numberOfLines={2}>
                   {user.displayName}
                 </Text>
