@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Card, Column, Divider, Row, Text } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { getNow } from '@/stores/clockStore';
 import type { JobSummary, User } from '@/types/api';
 import { formatShortDay } from '@/utils/dates';
 import { formatDistance, getDistanceKm } from '@/utils/distance';
@@ -10,7 +11,6 @@ import { joinDetails } from '@/utils/text';
 import { formatJobTimes } from '@/utils/times';
 
 import { ActKindTile } from './ActKindTile';
-import { getNow } from '@/stores/clockStore';
 
 interface JobCardProps {
   job: JobSummary;

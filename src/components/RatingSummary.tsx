@@ -1,11 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { describeRating, type RatingTotals } from '@/utils/ratings';
 import { joinDetails } from '@/utils/text';
-import { StyleSheet, View } from 'react-native';
 
 interface RatingSummaryProps extends RatingTotals {
   detail?: string | null;

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, tones, type Tone } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Button, type LabeledAction } from './Button';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface EmptyStateProps {
   icon: LucideIcon;

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/utils/navigation';
@@ -26,8 +26,12 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
+  // A refetch clears the error of a query without data, which would flash the skeleton.
+  const [wasGone, setWasGone] = useState(false);
+  const isGone = isResourceGone(query) || (wasGone && query.isFetching);
+  if (isGone !== wasGone) setWasGone(isGone);
 
-  if (isResourceGone(query)) {
+  if (isGone) {
     return (
       <EmptyState
         icon={SearchX}

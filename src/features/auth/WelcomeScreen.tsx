@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Text } from '@/components/ui';
 import { Wordmark } from '@/components/Wordmark';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Spotlight } from './components/Spotlight';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Profile } from '@/types/api';
 import { goBack } from '@/utils/navigation';
 
-import { FavoriteButton } from './components/FavoriteButton';
+import { PerformerActions } from './components/PerformerActions';
 import { PublicProfileContent } from './components/PublicProfileContent';
 import { useProfile } from './hooks/useProfile';
 import { useShareProfile } from './hooks/useShareProfile';
@@ -35,7 +35,7 @@ export function PublicProfileScreen({ userId }: { userId: string }): ReactElemen
         />
       );
     }
-    return profile.roles.includes('performer') ? <FavoriteButton profile={profile} /> : null;
+    return profile.roles.includes('performer') ? <PerformerActions profile={profile} /> : null;
   }
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DetailScreen, DiscardSheet, FormTextField, Text } from '@/components/ui';
+import { Button, DetailScreen, DiscardSheet, FormTextField, ScreenIntro } from '@/components/ui';
 import { NewPasswordField } from '@/features/auth/components/NewPasswordField';
 
 import { useChangePasswordForm } from './hooks/useChangePasswordForm';
@@ -12,11 +12,8 @@ export function ChangePasswordScreen(): ReactElement {
   const { form, guard, submit, isSubmitting } = useChangePasswordForm();
 
   return (
-    <DetailScreen
-      title={t('settings.password.title')}
-      footer={<Button label={t('ui.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
-      <Text color="secondary">{t('settings.password.hint')}</Text>
+    <DetailScreen footer={<Button label={t('ui.save')} isBusy={isSubmitting} onPress={submit} />}>
+      <ScreenIntro title={t('settings.password.title')} subtitle={t('settings.password.hint')} />
       <FormProvider {...form}>
         <FormTextField
           control={form.control}

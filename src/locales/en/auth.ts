@@ -38,6 +38,7 @@ export const auth = {
     useEmail: 'Use email',
     verificationExpired: 'That took a while, so we need to verify your number again.',
     photoFailed: "Your account is ready, but the photo didn't upload.",
+    roleSwitchHint: 'You can switch between performing and booking in Profile.',
     signInLink: 'Sign in instead',
   },
   phone: {

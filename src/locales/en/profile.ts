@@ -76,6 +76,7 @@ export const profile = {
     shareMessage: '{{name}} on Understudy: {{url}}',
     more: 'More options',
     trusted: 'Trusted',
+    book: 'Book {{name}}',
     addFavorite: 'Add to trusted list',
     removeFavorite: 'Remove from trusted list',
     goneTitle: "This profile isn't available",

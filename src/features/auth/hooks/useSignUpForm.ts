@@ -10,7 +10,7 @@ import { ApiError } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { t } from '@/lib/i18n';
 import { signUp } from '@/services/auth';
-import { startSession } from '@/stores/sessionStore';
+import { setActiveRole, startSession } from '@/stores/sessionStore';
 import type { SignUpRequest } from '@/types/api';
 import type { SubmittableForm } from '@/types/forms';
 
@@ -36,6 +36,21 @@ function findInvalidStepIndex(fieldErrors: object): number {
   return STEPS.findIndex((step) => step.fields.some((field) => field in fieldErrors));
 }
 
+/** An account with both roles starts as a performer, whose tabs have no Post button. */
+function showRoleSwitchHint(): void {
+  showToast({
+    message: t('auth.signUp.roleSwitchHint'),
+    tone: 'info',
+    action: {
+      label: t('navigation.postJob'),
+      onPress: () => {
+        setActiveRole('booker');
+        router.navigate('/jobs/new');
+      },
+    },
+  });
+}
+
 /** `submit` advances past a valid step, and creates the account on the last one. */
 export function useSignUpForm(photo: LocalPhoto | null): SignUpForm {
   const [stepIndex, setStepIndex] = useState(0);
@@ -48,6 +63,7 @@ export function useSignUpForm(photo: LocalPhoto | null): SignUpForm {
     mutationFn: signUp,
     onSuccess: (session) => {
       startSession(session);
+      if (session.user.roles.length > 1) showRoleSwitchHint();
       if (photo) void saveSignUpPhoto(photo);
     },
     onError: showServerError,
