@@ -1,4 +1,11 @@
-import { callApi, createBooker, createPerformer, createVenue, setServerTime } from '@test/fixtures';
+import {
+  callApi,
+  createBooker,
+  createFavorite,
+  createPerformer,
+  createVenue,
+  setServerTime,
+} from '@test/fixtures';
 
 import { fillJob, fillVenue, publishJob } from './support/jobForm';
 import { expect, pickDateTime, test } from './support/test';
@@ -111,4 +118,18 @@ test('after publishing, the booker sees how many people were alerted', async ({ 
   await publishJob(page);
 
   await expect(page.getByText('1 person alerted')).toBeVisible();
+});
+
+test("a job posted from a favorite's profile leads on to an offer to them", async ({ openApp }) => {
+  const booker = await createBooker();
+  await createVenue(booker);
+  const performer = await createFavorite(booker, 'Priya Nair');
+  const page = await openApp(booker, `/users/${performer.user.id}`);
+
+  await page.getByRole('button', { name: 'Book Priya' }).click();
+  await page.getByRole('radio', { name: 'Harbour Hall' }).click();
+  await fillJob(page);
+  await page.getByRole('button', { name: 'Publish and make offer' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Offer to Priya' })).toBeVisible();
 });

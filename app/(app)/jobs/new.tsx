@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BookPerformerScreen } from '@/features/posting/BookPerformerScreen';
 import { DuplicateJobScreen } from '@/features/posting/DuplicateJobScreen';
 import { PostJobScreen } from '@/features/posting/PostJobScreen';
 
@@ -9,6 +10,8 @@ export default function NewJobRoute(): ReactElement {
     duplicateJobId?: string;
     performerId?: string;
   }>();
-  if (!duplicateJobId) return <PostJobScreen />;
-  return <DuplicateJobScreen sourceJobId={duplicateJobId} performerId={performerId} />;
+  if (duplicateJobId) {
+    return <DuplicateJobScreen sourceJobId={duplicateJobId} performerId={performerId} />;
+  }
+  return performerId ? <BookPerformerScreen performerId={performerId} /> : <PostJobScreen />;
 }

@@ -11,7 +11,7 @@ function getNextWeekday(afterDate: string, weekdayIndex: number): string {
 
 /**
  * Returns, in order: today unless `startTime` has passed, tomorrow, the next Friday and Saturday,
- * and the next repeat of the weekday of `sourceDate`.
+ * and the next repeat of the weekday of `sourceDate`, but never `sourceDate` itself.
  */
 export function getSuggestedDates(now: Date, startTime: string, sourceDate?: string): string[] {
   const today = toLocalDate(now);
@@ -20,5 +20,5 @@ export function getSuggestedDates(now: Date, startTime: string, sourceDate?: str
   if (sourceDate) {
     dates.push(getNextWeekday(sourceDate > today ? sourceDate : today, dayjs(sourceDate).day()));
   }
-  return [...new Set(dates)].sort();
+  return [...new Set(dates)].filter((date) => date !== sourceDate).sort();
 }

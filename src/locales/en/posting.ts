@@ -38,8 +38,8 @@ export const posting = {
   deadlineHint: 'Applications close then. You can make offers until the job starts.',
   skill: 'Speciality (optional)',
   selectedSkill: 'Speciality: {{skill}}',
-  title: 'Title',
-  titlePlaceholder: 'Optional, such as Drums for a wedding',
+  title: 'Title (optional)',
+  titlePlaceholder: 'Such as Drums for a wedding',
   fee: 'Total fee',
   currency: 'Pay in',
   paymentTerms: 'Payment terms',
@@ -49,9 +49,9 @@ export const posting = {
   notes: 'Notes',
   notesPlaceholder: 'Sets, line-up, food, anything else to know',
   changeDetails: 'Change other details',
-  rebookFavorite: "Pick the date, then you'll confirm the offer to {{name}}.",
+  rebookFavorite: "Publish the job, then you'll confirm the offer to {{name}}.",
   rebookNewFavorite:
-    "Pick the date, then you'll confirm the offer. We'll add {{name}} to your trusted list, so they don't need to apply.",
+    "Publish the job, then you'll confirm the offer. We'll add {{name}} to your trusted list, so they don't need to apply.",
   rebookUnavailable:
     "This performer can't be booked any more. You can still publish the job for others.",
   locked: {

@@ -84,6 +84,21 @@ test('publishing again after a lost response creates one job', async () => {
   expect(activeJobs).toHaveLength(1);
 });
 
+test('an edit made after a lost response reaches the published job', async () => {
+  await fillRequiredFields();
+  setNetworkCondition('responses_lost');
+  await pressButton('Publish');
+  await screen.findByText(/That took too long/);
+  await reconnect();
+
+  await fillField('Total fee', '250');
+  await pressButton('Publish');
+  await screen.findByText('Job published');
+
+  const { activeJobs } = await callApi<Dashboard>(booker, 'GET', '/dashboard');
+  expect(activeJobs).toMatchObject([{ feeMinor: 25000 }]);
+});
+
 test('closing an edited form asks first', async () => {
   await fillField('Total fee', '220');
 

@@ -22,3 +22,7 @@ test("a past job's weekday is suggested in the coming week", () => {
 test('an upcoming job is suggested a week after its date', () => {
   expect(getSuggestedDates(mondayAfternoon, '21:00', '2027-06-11')).toContain('2027-06-18');
 });
+
+test("a job's own date is not suggested for its duplicate", () => {
+  expect(getSuggestedDates(mondayAfternoon, '21:00', '2027-06-11')).not.toContain('2027-06-11');
+});

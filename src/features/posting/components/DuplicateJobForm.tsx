@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import { useVenues } from '@/features/venues/hooks/useVenues';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Job } from '@/types/api';
 
@@ -9,7 +10,8 @@ import { JobFields } from './JobFields';
 import { JobFormScreen } from './JobFormScreen';
 import { JobSummaryCard } from './JobSummaryCard';
 import { ScheduleSection } from './ScheduleSection';
-import { useDuplicateJobForm } from '../hooks/useDuplicateJobForm';
+import { usePostJobForm } from '../hooks/usePostJobForm';
+import { toDuplicateValues } from '../jobValues';
 
 interface DuplicateJobFormProps {
   title: string;
@@ -26,7 +28,12 @@ export function DuplicateJobForm({
   header,
 }: DuplicateJobFormProps): ReactElement {
   const { t } = useTranslation();
-  const jobForm = useDuplicateJobForm(sourceJob, performerId);
+  const savedVenue = useVenues().data?.find((venue) => venue.id === sourceJob.venueId);
+  const jobForm = usePostJobForm({
+    values: toDuplicateValues(sourceJob, savedVenue),
+    performerId,
+    shouldOpenCandidates: true,
+  });
   const allFields = useDisclosure();
   // An earlier start can invalidate the copied arrival time, whose field is hidden at first.
   if (jobForm.form.formState.errors.arrivalTime && !allFields.isOpen) allFields.open();
