@@ -18,6 +18,7 @@ import { FeedFooter } from './components/FeedFooter';
 import { FeedJobCard } from './components/FeedJobCard';
 import { FilterSheet } from './components/FilterSheet';
 import { OriginSheet } from './components/OriginSheet';
+import { PendingOffers } from './components/PendingOffers';
 import { QuickFilters } from './components/QuickFilters';
 import { useFeed } from './hooks/useFeed';
 
@@ -64,6 +65,7 @@ export function FeedScreen(): ReactElement {
         header={
           <>
             <StandbyCard onStart={standbySheet.open} />
+            <PendingOffers now={now} />
             <QuickFilters onOpenFilters={filterSheet.open} />
           </>
         }

@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
 
 import type { JobSearchParams } from '@/services/jobs';
-import type { ActKind } from '@/types/api';
+import { skillValues, type ActKind, type Skill } from '@/types/api';
+import { filterSkills } from '@/utils/acts';
 import { addDays } from '@/utils/dates';
 import { MAX_RADIUS_KM, type Coordinates } from '@/utils/distance';
 
@@ -16,13 +17,18 @@ export interface FeedFilters {
   radiusKm: number | null;
   minFeeMinor: number;
   actKinds: ActKind[];
+  /** Unless empty, hides the jobs that ask for another skill. */
+  skills: Skill[];
 }
+
+type ActFilters = Pick<FeedFilters, 'actKinds' | 'skills'>;
 
 export const DEFAULT_FILTERS: FeedFilters = {
   dates: 'any',
   radiusKm: null,
   minFeeMinor: 0,
   actKinds: [],
+  skills: [],
 };
 
 const RADIUS_STEPS_KM = [25, 50, 100, MAX_RADIUS_KM];
@@ -39,6 +45,15 @@ export function resolveDateRange(dates: FeedFilters['dates'], today: string): Da
     dateFrom: addDays(today, Math.max(daysUntilSunday - 2, 0)),
     dateTo: addDays(today, daysUntilSunday),
   };
+}
+
+/** Returns the filters for a performer's acts. An act kind without skills matches all of its skills. */
+export function toActFilters({ actKinds, skills }: ActFilters): ActFilters {
+  if (skills.length === 0) return { actKinds, skills };
+  const unrefinedActKinds = actKinds.filter(
+    (actKind) => filterSkills(skills, [actKind]).length === 0,
+  );
+  return { actKinds, skills: [...skills, ...filterSkills(skillValues, unrefinedActKinds)] };
 }
 
 /** Counts the filters that hide jobs within the radius. */
@@ -58,6 +73,7 @@ export function toSearchParams(
     ...(filters.radiusKm !== null && { radiusKm: filters.radiusKm }),
     ...(filters.minFeeMinor > 0 && { minFeeMinor: filters.minFeeMinor }),
     ...(filters.actKinds.length > 0 && { actKind: filters.actKinds }),
+    ...(filters.skills.length > 0 && { skill: filters.skills }),
   };
 }
 

@@ -1,6 +1,8 @@
 export const feed = {
   title: 'Find work',
-  area: '{{town}} · within {{distance}}',
+  area: '{{town}} · {{distance}}',
+  pendingOffer: '{{fee}} offer waiting',
+  reply: 'Reply',
   datePresets: { any: 'Any day', today: 'Today', weekend: 'Weekend' },
   myActs: 'My acts',
   badges: { offered: 'Offer', applied: 'Applied', new: 'New' },

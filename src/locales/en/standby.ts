@@ -3,9 +3,10 @@ export const standby = {
   inactiveMessage: 'Be seen for last-minute work',
   activeTitle: "You're on standby",
   untilToday: 'Bookers can see you until {{time}}',
-  untilTomorrow: 'Bookers can see you until {{time}} tomorrow',
+  untilTomorrow: 'Visible until {{time}} tomorrow',
   description:
     "When a job for your act comes up within {{distance}} of {{town}} in the next 48 hours, we'll tell you at once and the booker can offer it straight to you.",
+  changeArea: 'Change area',
   duration: 'For how long?',
   hourCount: '{{count}} h',
   requiresPro: 'Standby is part of Understudy Pro.',

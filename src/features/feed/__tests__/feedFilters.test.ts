@@ -3,6 +3,7 @@ import {
   getMaxFeeMinor,
   getWiderRadiusKm,
   resolveDateRange,
+  toActFilters,
   toSearchParams,
 } from '../feedFilters';
 
@@ -24,7 +25,13 @@ test('the default filters send no parameters', () => {
 
 test('each filter and the origin become search parameters', () => {
   const params = toSearchParams(
-    { dates: 'today', radiusKm: 5, minFeeMinor: 15000, actKinds: ['dj', 'band'] },
+    {
+      dates: 'today',
+      radiusKm: 5,
+      minFeeMinor: 15000,
+      actKinds: ['dj', 'band'],
+      skills: ['dj_club'],
+    },
     { lat: 53.8, lng: -1.55 },
     '2027-06-11',
   );
@@ -37,7 +44,22 @@ test('each filter and the origin become search parameters', () => {
     radiusKm: 5,
     minFeeMinor: 15000,
     actKind: ['dj', 'band'],
+    skill: ['dj_club'],
   });
+});
+
+test('an act kind without skills matches each of its skills', () => {
+  const { skills } = toActFilters({
+    actKinds: ['musician', 'comedian'],
+    skills: ['musician_bass'],
+  });
+
+  expect(skills).toEqual([
+    'musician_bass',
+    'comedian_stand_up',
+    'comedian_compere',
+    'comedian_improv',
+  ]);
 });
 
 test.each([

@@ -87,7 +87,7 @@ export function FilterSheet({ jobs, today, onClose }: FilterSheetProps): ReactEl
       <Overline>{t('feed.filters.actKinds')}</Overline>
       <ActKindMultiSelect
         value={draft.actKinds}
-        onChange={(actKinds) => updateDraft({ actKinds })}
+        onChange={(actKinds) => updateDraft({ actKinds, skills: [] })}
       />
     </Sheet>
   );

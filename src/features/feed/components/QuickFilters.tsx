@@ -1,22 +1,22 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { updateFeedFilters, useFeedStore } from '@/stores/feedStore';
 import { joinDetails } from '@/utils/text';
 
-import { countActiveFilters, DATE_PRESETS } from '../feedFilters';
+import { countActiveFilters, DATE_PRESETS, toActFilters } from '../feedFilters';
 
 export function QuickFilters({ onOpenFilters }: { onOpenFilters: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { actKinds } = useCurrentUser();
+  const ownActs = toActFilters(useCurrentUser());
   const filters = useFeedStore((state) => state.filters);
   const count = countActiveFilters(filters);
-  const hasOwnActKinds =
-    filters.actKinds.length === actKinds.length &&
-    actKinds.every((actKind) => filters.actKinds.includes(actKind));
+  const hasOwnActs =
+    shallow(filters.actKinds, ownActs.actKinds) && shallow(filters.skills, ownActs.skills);
 
   return (
     <ChipRow layout="scroll">
@@ -25,6 +25,11 @@ export function QuickFilters({ onOpenFilters }: { onOpenFilters: () => void }): 
         label={joinDetails([t('feed.filters.title'), count > 0 && String(count)])}
         accessibilityLabel={count > 0 ? t('feed.filters.activeLabel', { count }) : undefined}
         onPress={onOpenFilters}
+      />
+      <Chip
+        label={t('feed.myActs')}
+        isSelected={hasOwnActs}
+        onPress={() => updateFeedFilters(hasOwnActs ? { actKinds: [], skills: [] } : ownActs)}
       />
       {DATE_PRESETS.map((preset) => (
         <Chip
@@ -35,11 +40,6 @@ export function QuickFilters({ onOpenFilters }: { onOpenFilters: () => void }): 
           onPress={() => updateFeedFilters({ dates: preset })}
         />
       ))}
-      <Chip
-        label={t('feed.myActs')}
-        isSelected={hasOwnActKinds}
-        onPress={() => updateFeedFilters({ actKinds: hasOwnActKinds ? [] : actKinds })}
-      />
     </ChipRow>
   );
 }

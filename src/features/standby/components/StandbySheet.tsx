@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Radio from 'lucide-react-native/icons/radio';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -10,6 +11,7 @@ import {
   ChipSelect,
   IconTile,
   Notice,
+  Row,
   Sheet,
   Text,
   type SheetControlProps,
@@ -49,6 +51,13 @@ export function StandbySheet({ isOpen, onClose }: SheetControlProps): ReactEleme
       <Text color="secondary">
         {t('standby.description', { town: homeTown, distance: formatDistance(radiusKm) })}
       </Text>
+      <Row>
+        <Button
+          variant="link"
+          label={t('standby.changeArea')}
+          onPress={() => router.navigate('/settings/home-area')}
+        />
+      </Row>
       <ChipSelect
         label={t('standby.duration')}
         options={DURATIONS_HOURS.map((count) => ({
