@@ -9,7 +9,7 @@ test('cancelling 72 hours before the start refunds the payment and notifies the 
   const page = await openApp(booker, `/jobs/${job.id}`);
 
   await page.getByRole('button', { name: 'Cancel job' }).click();
-  await expect(page.getByRole('dialog')).toContainText('the fee is refunded in full');
+  await expect(page.getByRole('dialog')).toContainText(/Refunded to you\s*£220/);
   await page.getByRole('button', { name: 'Cancel this job' }).click();
   await expect(page.getByText('This job was cancelled.')).toBeVisible();
 

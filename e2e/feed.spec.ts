@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import {
   createBooker,
   createJob,
+  createJobWithApplicant,
+  createPaidOffer,
   createPerformer,
   DEFAULT_LOCATION,
   upgradeToPro,
@@ -92,4 +94,36 @@ test('the cached feed is readable after a restart without a connection', async (
 
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByRole('button', { name: job.title })).toBeVisible();
+});
+
+test('a job that was only listed shows its summary without a connection', async ({ openApp }) => {
+  const job = await createJob(await createBooker());
+  const page = await openApp(await createPerformer());
+  await expect(page.getByRole('button', { name: job.title })).toBeVisible();
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: job.title }).click();
+
+  await expect(page.getByRole('heading', { name: job.title })).toBeVisible();
+});
+
+test('My acts hides a job that asks for another skill', async ({ openApp }) => {
+  const booker = await createBooker();
+  await createJob(booker, { title: 'Pit drums', skill: 'musician_drums' });
+  await createJob(booker, { title: 'Soul bass', skill: 'musician_bass' });
+  const page = await openApp(await createPerformer({ skills: ['musician_bass'] }));
+
+  await page.getByRole('checkbox', { name: 'My acts' }).click();
+
+  await expect(page.getByRole('button', { name: /Harbour Hall/ })).toHaveText([/^Soul bass/]);
+});
+
+test('a pending offer opens from above the feed', async ({ openApp }) => {
+  const { booker, performer, job } = await createJobWithApplicant();
+  await createPaidOffer(booker, job, performer);
+  const page = await openApp(performer);
+
+  await page.getByRole('button', { name: 'Reply' }).click();
+
+  await expect(page.getByRole('button', { name: 'Accept offer' })).toBeEnabled();
 });

@@ -10,12 +10,14 @@ import type {
 
 import { apiClient } from './client';
 
+const MAX_PAGE_SIZE = 50;
+
 export async function listBookings(
   status: BookingStatus,
   cursor?: string,
 ): Promise<BookingSummaryPage> {
-  return (await apiClient.get<BookingSummaryPage>('/bookings', { params: { status, cursor } }))
-    .data;
+  const params = { status, cursor, limit: MAX_PAGE_SIZE };
+  return (await apiClient.get<BookingSummaryPage>('/bookings', { params })).data;
 }
 
 export async function getBooking(bookingId: string): Promise<Booking> {

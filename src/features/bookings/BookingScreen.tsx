@@ -28,10 +28,11 @@ export function BookingScreen({ bookingId }: { bookingId: string }): ReactElemen
           <BookingNotice booking={booking} />
           {booking.dispute && <DisputeCard booking={booking} dispute={booking.dispute} />}
           {booking.status === 'confirmed' && <BookingTiles booking={booking} />}
+          {booking.role === 'booker' && <CounterpartyCard booking={booking} />}
           <VenueCard venue={booking.job.venueSnapshot} />
           <FeeCard booking={booking} />
           <PayoutNotice booking={booking} />
-          <CounterpartyCard booking={booking} />
+          {booking.role === 'performer' && <CounterpartyCard booking={booking} />}
           {booking.status === 'confirmed' && <JobBriefing job={booking.job} />}
         </BookingLayout>
       )}

@@ -1,5 +1,7 @@
 import type { Booking } from '@/types/api';
 
+import { hasActiveDispute } from './bookingStatus';
+
 export type BookingActionName =
   | 'markEnRoute'
   | 'rate'
@@ -23,7 +25,7 @@ const MENU_ACTIONS = [
 
 /** In order of priority, for each status of the booking. */
 const FOOTER_ACTIONS = {
-  confirmed: ['markEnRoute', 'cancelBooking', 'openDispute'],
+  confirmed: ['markEnRoute', 'cancelBooking', 'openDispute', 'bookAgain'],
   completed: ['rate', 'bookAgain'],
   cancelled: ['findCover', 'findWork'],
 } as const;
@@ -57,6 +59,8 @@ export function getMenuActions(booking: Booking): BookingActionName[] {
 }
 
 export function getFooterAction(booking: Booking): BookingActionName | undefined {
+  // The dispute's card holds the next step.
+  if (hasActiveDispute(booking)) return undefined;
   const availability = getAvailability(booking);
   return FOOTER_ACTIONS[booking.status].find((name) => availability[name]);
 }

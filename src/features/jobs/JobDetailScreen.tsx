@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '@/components/ui';
+import { CardSkeleton, DetailScreen, QueryBoundary, QueryScreen } from '@/components/ui';
+import { actKindVisuals } from '@/constants/actKinds';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
+import { findCachedJobSummary } from './cachedJobSummary';
 import { BookerJobDetail } from './components/BookerJobDetail';
+import { JobHeader } from './components/JobHeader';
 import { PerformerJobDetail } from './components/PerformerJobDetail';
 import { useJob } from './hooks/useJob';
 
@@ -12,14 +15,26 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useJob(jobId);
+  const boundaryProps = {
+    query,
+    goneTitle: t('jobs.goneTitle'),
+    goneMessage: t('jobs.goneMessage'),
+  };
+  const summary = query.data ? undefined : findCachedJobSummary(jobId);
+
+  if (summary) {
+    return (
+      <DetailScreen title={t('jobs.title')} tint={actKindVisuals[summary.actKind].tone}>
+        <JobHeader job={summary} />
+        <QueryBoundary {...boundaryProps} skeleton={<CardSkeleton count={2} />}>
+          {() => null}
+        </QueryBoundary>
+      </DetailScreen>
+    );
+  }
 
   return (
-    <QueryScreen
-      query={query}
-      title={t('jobs.title')}
-      goneTitle={t('jobs.goneTitle')}
-      goneMessage={t('jobs.goneMessage')}
-    >
+    <QueryScreen {...boundaryProps} title={t('jobs.title')}>
       {(job) =>
         job.bookerId === user.id ? (
           <BookerJobDetail key={job.id} job={job} onRefresh={query.refetch} />

@@ -16,7 +16,7 @@ import type { Booking } from '@/types/api';
 
 import { getFooterAction, getMenuActions } from '../bookingActions';
 import { getBookingScheduleStatus } from '../bookingStatus';
-import { getCounterparty } from '../counterparty';
+import { getCounterparty, getCounterpartyName } from '../counterparty';
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { OpenDisputeSheet } from './OpenDisputeSheet';
 import { RatingSheet } from './RatingSheet';
@@ -34,7 +34,7 @@ export function BookingLayout({ booking, onRefresh, children }: BookingLayoutPro
   const [openSheetName, setOpenSheetName] = useState<BookingSheetName | null>(null);
   const resolveAction = useBookingActions(booking, setOpenSheetName);
   const footerAction = getFooterAction(booking);
-  const isFooterSecondary = footerAction === 'cancelBooking' || footerAction === 'openDispute';
+  const isFooterSecondary = booking.status === 'confirmed' && footerAction !== 'markEnRoute';
   const menuActions = getMenuActions(booking).map(resolveAction);
   const counterparty = getCounterparty(booking);
 
@@ -78,8 +78,7 @@ export function BookingLayout({ booking, onRefresh, children }: BookingLayoutPro
       <CancelJobSheet
         {...getSheetProps('cancelJob')}
         job={booking.job}
-        feeMinor={booking.feeMinor}
-        performerName={booking.performer.displayName}
+        performerName={getCounterpartyName(booking)}
       />
       <OpenDisputeSheet {...getSheetProps('openDispute')} booking={booking} />
       <RatingSheet {...getSheetProps('rate')} booking={booking} />

@@ -5,24 +5,22 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { ActionTile, Row, showToast } from '@/components/ui';
+import { ActionTile, Row } from '@/components/ui';
 import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
+import { useNow } from '@/hooks/useNow';
 import type { Booking } from '@/types/api';
+import { openExternalUrl } from '@/utils/openExternalUrl';
 import { buildDirectionsUrl } from '@/utils/venueAddress';
 
 import { useCalendarEvent } from '../hooks/useCalendarEvent';
-
-function openExternalUrl(url: string, failureMessage: string): void {
-  Linking.openURL(url).catch(() => showToast({ message: failureMessage, tone: 'warning' }));
-}
 
 export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const { openThread } = useOpenThread();
   const { isSaved, saveEvent } = useCalendarEvent(booking);
   const { contactPhone: phone, threadId, job } = booking;
+  const hasEnded = useNow() >= new Date(booking.endsAt);
 
   return (
     <Row gap="sm" align="stretch">
@@ -38,7 +36,7 @@ export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
           onPress={() => openExternalUrl(`tel:${phone}`, t('bookings.tiles.callFailed', { phone }))}
         />
       )}
-      {job.venueSnapshot.address ? (
+      {job.venueSnapshot.address && !hasEnded ? (
         <ActionTile
           icon={Navigation}
           label={t('bookings.tiles.directions')}
@@ -50,14 +48,16 @@ export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
           }
         />
       ) : null}
-      <ActionTile
-        icon={isSaved ? CalendarCheck : CalendarPlus}
-        label={isSaved ? t('bookings.calendar.added') : t('bookings.calendar.add')}
-        accessibilityLabel={
-          isSaved ? t('bookings.calendar.addedLabel') : t('bookings.calendar.addLabel')
-        }
-        onPress={saveEvent}
-      />
+      {!hasEnded && (
+        <ActionTile
+          icon={isSaved ? CalendarCheck : CalendarPlus}
+          label={isSaved ? t('bookings.calendar.added') : t('bookings.calendar.add')}
+          accessibilityLabel={
+            isSaved ? t('bookings.calendar.addedLabel') : t('bookings.calendar.addLabel')
+          }
+          onPress={saveEvent}
+        />
+      )}
     </Row>
   );
 }

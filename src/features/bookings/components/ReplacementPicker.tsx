@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  ErrorNotice,
   Field,
   Icon,
   ListRow,
-  Notice,
   Pressable,
   RowGroup,
   Skeleton,
 } from '@/components/ui';
 import { sizes } from '@/constants/theme';
 import { useFavorites } from '@/features/favorites/hooks/useFavorites';
-import { getErrorMessage } from '@/lib/errors';
 import type { UserSummary } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
@@ -43,11 +42,7 @@ export function ReplacementPicker({
       hint={performers?.length === 0 ? t('bookings.cancel.noFavorites') : undefined}
     >
       {query.isPending && <Skeleton height={sizes.button} />}
-      {query.error && (
-        <Notice tone="danger" action={{ label: t('ui.retry'), onPress: query.refetch }}>
-          {getErrorMessage(query.error)}
-        </Notice>
-      )}
+      {query.error && <ErrorNotice error={query.error} onRetry={query.refetch} />}
       <RowGroup>
         {performers?.map((performer) => {
           const isSelected = performer.id === value?.id;

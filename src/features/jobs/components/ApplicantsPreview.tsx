@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   CardSkeleton,
+  ErrorNotice,
   IconTile,
   Notice,
   Row,
@@ -17,7 +18,6 @@ import {
 import { UserRow } from '@/components/UserRow';
 import { ApplicantBadge } from '@/features/applicants/components/ApplicantBadge';
 import type { useApplicants } from '@/features/applicants/hooks/useApplicants';
-import { getErrorMessage } from '@/lib/errors';
 import type { Job } from '@/types/api';
 
 interface ApplicantsPreviewProps extends Pick<
@@ -44,11 +44,7 @@ export function ApplicantsPreview({
   function renderContent(): ReactElement {
     if (query.data === undefined) {
       if (query.isFetching) return <CardSkeleton count={1} />;
-      return (
-        <Notice tone="danger" action={{ label: t('ui.retry'), onPress: query.refetch }}>
-          {getErrorMessage(query.error)}
-        </Notice>
-      );
+      return <ErrorNotice error={query.error} onRetry={query.refetch} />;
     }
     return (
       <Card>
@@ -56,7 +52,7 @@ export function ApplicantsPreview({
           <UserRow
             key={applicant.performer.id}
             user={applicant.performer}
-            detail={applicant.application ? undefined : t('jobs.applicants.notApplied')}
+
             trailing={<ApplicantBadge applicant={applicant} />}
             onPress={openApplicants}
           />

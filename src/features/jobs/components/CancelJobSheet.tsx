@@ -14,14 +14,11 @@ import { formatJobSubtitle } from '../jobLabels';
 
 interface CancelJobSheetProps extends SheetControlProps {
   job: Job;
-  /** The booking's fee, which may differ from the posted one. */
-  feeMinor?: number;
   performerName?: string;
 }
 
 export function CancelJobSheet({
   job,
-  feeMinor,
   performerName,
   isOpen,
   onClose,
@@ -52,12 +49,12 @@ export function CancelJobSheet({
       isBusy={isPending}
       error={hasErrorCode(error, 'settlement_changed') ? getErrorMessage(error) : null}
     >
-      {settlement && (
+      {settlement && job.bookingFeeMinor !== undefined && (
         <RowGroup>
           <ListRow
             icon={settlement === 'refund' ? Undo2 : Wallet}
             label={t(`jobs.cancel.settlements.${settlement}`, { name })}
-            value={feeMinor ? formatMoney(feeMinor, job.currency) : t('jobs.cancel.fullFee')}
+            value={formatMoney(job.bookingFeeMinor, job.currency)}
           />
         </RowGroup>
       )}

@@ -7,7 +7,7 @@ import { actKindVisuals } from '@/constants/actKinds';
 import { ScheduleBadge } from '@/features/schedule/components/ScheduleBadge';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useNow } from '@/hooks/useNow';
-import type { Job, ScheduleStatus } from '@/types/api';
+import type { Job, JobSummary, ScheduleStatus } from '@/types/api';
 import { getActKindLabel, getSkillLabel } from '@/utils/acts';
 import { formatShortDay } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -17,7 +17,7 @@ import { formatJobTimes } from '@/utils/times';
 import { formatApplicationDeadline, formatHourlyRate, hasApplicationDeadline } from '../jobLabels';
 
 interface JobHeaderProps {
-  job: Job;
+  job: Job | JobSummary;
   /** The job's status from the viewer's side. */
   status?: ScheduleStatus;
 }
@@ -28,8 +28,8 @@ export function JobHeader({ job, status }: JobHeaderProps): ReactElement {
   const formatDistance = useFormatDistance();
   const { venueSnapshot: venue, distanceKm } = job;
   const isListed = job.status === 'open' || job.status === 'offered';
-  // An offer or a booking has its own fee, which may differ from the posted one.
-  const hasAgreedFee = Boolean(job.offerId ?? job.bookedPerformerId);
+  const fullJob = 'version' in job ? job : undefined;
+  const feeMinor = fullJob?.bookingFeeMinor ?? job.feeMinor;
 
   return (
     <>
@@ -39,11 +39,11 @@ export function JobHeader({ job, status }: JobHeaderProps): ReactElement {
           tone={actKindVisuals[job.actKind].tone}
           label={joinDetails([getActKindLabel(job.actKind), job.skill && getSkillLabel(job.skill)])}
         />
-        {isListed && hasApplicationDeadline(job) && (
+        {fullJob && isListed && hasApplicationDeadline(job) && (
           <Badge
             tone="warning"
             icon={Clock}
-            label={t('jobs.applyBy', { deadline: formatApplicationDeadline(job, now) })}
+            label={t('jobs.applyBy', { deadline: formatApplicationDeadline(fullJob, now) })}
           />
         )}
       </Row>
@@ -56,9 +56,10 @@ export function JobHeader({ job, status }: JobHeaderProps): ReactElement {
       <FactRow
         facts={[
           {
-            label: t(hasAgreedFee ? 'jobs.facts.postedFee' : 'jobs.facts.fee'),
-            value: formatMoney(job.feeMinor, job.currency),
-            caption: formatHourlyRate(job),
+            // A pending offer has its own fee, which may differ from the posted one.
+            label: t(fullJob?.offerId ? 'jobs.facts.postedFee' : 'jobs.facts.fee'),
+            value: formatMoney(feeMinor, job.currency),
+            caption: formatHourlyRate({ ...job, feeMinor }),
           },
           {
             label: t('jobs.facts.when'),
