@@ -1,7 +1,10 @@
 import {
+  callApi,
   createBooker,
+  createFavorite,
   createJob,
   createJobWithApplicant,
+  createPaidOffer,
   createPerformer,
   createStandbyPerformer,
 } from '@test/fixtures';
@@ -50,4 +53,16 @@ test('a performer on standby can be offered the job without applying', async ({ 
 
   await expect(page.getByText('Your offer to Priya Nair')).toBeVisible();
   await expect(page.getByText('Fee held', { exact: true })).toBeVisible();
+});
+
+test('a favorite who declined the offer is marked', async ({ openApp }) => {
+  const booker = await createBooker();
+  const performer = await createFavorite(booker, 'Priya Nair');
+  const job = await createJob(booker);
+  const offer = await createPaidOffer(booker, job, performer);
+  await callApi(performer, 'POST', `/offers/${offer.id}/decline`);
+
+  const page = await openApp(booker, `/jobs/${job.id}/applicants`);
+
+  await expect(page.getByText('Turned it down')).toBeVisible();
 });

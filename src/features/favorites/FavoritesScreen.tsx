@@ -11,7 +11,6 @@ import { useShareProfile } from '@/features/profile/hooks/useShareProfile';
 import { useActiveRole } from '@/hooks/useActiveRole';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatActs } from '@/utils/acts';
-import { joinDetails } from '@/utils/text';
 
 import { useFavorites } from './hooks/useFavorites';
 import { useSetFavorite } from './hooks/useSetFavorite';
@@ -37,10 +36,10 @@ export function FavoritesScreen(): ReactElement {
           )
         }
         renderItem={(performer) => (
-          <Card>
+          <Card gap="sm">
             <UserRow
               user={performer}
-              detail={joinDetails([formatActs(performer), performer.homeTown])}
+
               onPress={() => router.navigate(`/users/${performer.id}`)}
               trailing={
                 <IconButton
@@ -51,6 +50,9 @@ export function FavoritesScreen(): ReactElement {
                 />
               }
             />
+            <Text variant="caption" color="muted">
+              {formatActs(performer)}
+            </Text>
           </Card>
         )}
         emptyState={

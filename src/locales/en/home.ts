@@ -1,7 +1,7 @@
 export const home = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   needsYou: 'Needs you',
-  appliedCount: '{{count}} applied',
+  appliedCount: '{{count}}\u00a0applied',
   standbyCount: '{{count}} on standby',
   candidatesAvailable: 'Free to take an offer',
   activeJobs: 'Your jobs',

@@ -27,8 +27,9 @@ export const schedule = {
   applicantCount_zero: 'no applicants yet',
   applicantCount_one: '{{count}} applicant',
   applicantCount_other: '{{count}} applicants',
+  ownJob: 'you posted',
   arrival: 'arrive {{time}}',
-  legend: { closed: 'Past', unavailable: 'Day off' },
+  legend: { closed: 'Past or closed', unavailable: 'Day off' },
   emptyDay: 'Nothing on this day.',
   emptyTitle: 'Nothing in the diary',
   emptyMessage: {

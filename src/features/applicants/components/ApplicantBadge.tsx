@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui';
-import type { Application } from '@/types/api';
+import type { Application, OfferStatus } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
 
@@ -27,6 +27,10 @@ const badgeVisuals = {
 
 type BadgeName = keyof typeof badgeVisuals;
 
+function getOfferBadgeName(offerStatus: OfferStatus | undefined): BadgeName | null {
+  return offerStatus === 'expired' || offerStatus === 'declined' ? `offer_${offerStatus}` : null;
+}
+
 function getOutcomeBadgeName({
   status,
   declineReason,
@@ -34,14 +38,13 @@ function getOutcomeBadgeName({
 }: Application): BadgeName | null {
   if (declineReason === 'job_cancelled' || declineReason === 'job_expired') return declineReason;
   if (status !== 'applied' && status !== 'withdrawn') return status;
-  if (latestOfferStatus === 'expired' || latestOfferStatus === 'declined') {
-    return `offer_${latestOfferStatus}`;
-  }
-  return null;
+  return getOfferBadgeName(latestOfferStatus);
 }
 
 function getBadgeName({ application, candidate, group }: Applicant): BadgeName | null {
-  const outcomeName = application && getOutcomeBadgeName(application);
+  const outcomeName = application
+    ? getOutcomeBadgeName(application)
+    : getOfferBadgeName(candidate?.latestOfferStatus);
   if (outcomeName && !(candidate && outcomeName === 'declined')) return outcomeName;
   if (group === 'closed') return 'withdrawn';
   if (candidate?.isSuggested) return 'suggested';

@@ -12,12 +12,13 @@ import { ApplicantActions, type ApplicantProps } from './ApplicantActions';
 import { ApplicantBadge } from './ApplicantBadge';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
-function formatBookingCounts({
-  completedBookingCount,
-  cancelledBookingCount,
-}: UserSummary): string {
-  if (completedBookingCount + cancelledBookingCount === 0) return t('applicants.noBookings');
-  return t('applicants.bookingCounts', { completedBookingCount, cancelledBookingCount });
+function formatExperience(performer: UserSummary): string {
+  const { completedBookingCount, cancelledBookingCount } = performer;
+  return joinDetails([
+    formatActs(performer),
+    completedBookingCount > 0 && t('applicants.completedCount', { count: completedBookingCount }),
+    cancelledBookingCount > 0 && t('jobs.cancelledCount', { count: cancelledBookingCount }),
+  ]);
 }
 
 export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): ReactElement {
@@ -47,7 +48,7 @@ export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): Reac
           </Text>
         ) : null}
         <Text variant="caption" color="muted">
-          {joinDetails([formatActs(performer), formatBookingCounts(performer)])}
+          {formatExperience(performer)}
         </Text>
       </Column>
       <ApplicantActions job={job} applicant={applicant} onOffer={onOffer} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchRow } from '@/components/ui';
+import { RowGroup, SwitchRow } from '@/components/ui';
 
 import { useSetUnavailableDates, useUnavailableDates } from '../hooks/useUnavailableDates';
 
@@ -12,11 +12,13 @@ export function UnavailableDateSwitch({ date }: { date: string }): ReactElement 
   if (!unavailableDates) return null;
 
   return (
-    <SwitchRow
-      label={t('availability.switchLabel')}
-      description={t('availability.switchDescription')}
-      value={unavailableDates.includes(date)}
-      onValueChange={(isUnavailable) => mutate({ dates: [date], isUnavailable })}
-    />
+    <RowGroup gap="sm">
+      <SwitchRow
+        label={t('availability.switchLabel')}
+        description={t('availability.switchDescription')}
+        value={unavailableDates.includes(date)}
+        onValueChange={(isUnavailable) => mutate({ dates: [date], isUnavailable })}
+      />
+    </RowGroup>
   );
 }

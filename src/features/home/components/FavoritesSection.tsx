@@ -8,9 +8,9 @@ import {
   Avatar,
   Button,
   ChipRow,
+  ErrorNotice,
   IconTile,
   ListRow,
-  Notice,
   Pressable,
   RowGroup,
   SectionHeading,
@@ -19,7 +19,6 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { getErrorMessage } from '@/lib/errors';
 import type { UserSummary } from '@/types/api';
 import { getFirstName } from '@/utils/text';
 
@@ -50,11 +49,7 @@ export function FavoritesSection({ query }: { query: PagedQuery<UserSummary> }):
         }
       />
       {query.isPending && <Skeleton height={AVATAR_SIZE} />}
-      {query.isLoadingError && (
-        <Notice tone="danger" action={{ label: t('ui.retry'), onPress: query.refetch }}>
-          {getErrorMessage(query.error)}
-        </Notice>
-      )}
+      {query.isLoadingError && <ErrorNotice error={query.error} onRetry={query.refetch} />}
       {query.data?.length === 0 && (
         <RowGroup>
           <ListRow

@@ -7,6 +7,7 @@ import { AvatarStack, Badge, Button, Card, Column, Pressable, Row, Text } from '
 import type { DashboardHighlight } from '@/types/api';
 import { formatTimeUntil } from '@/utils/durations';
 import { joinDetails } from '@/utils/text';
+import { formatJobSchedule } from '@/utils/times';
 
 interface HighlightCardProps {
   highlight: DashboardHighlight;
@@ -16,7 +17,7 @@ interface HighlightCardProps {
 export function HighlightCard({ highlight, now }: HighlightCardProps): ReactElement {
   const { t } = useTranslation();
   const { job, applicantCount, standbyCount, performers } = highlight;
-  const timeUntilStart = formatTimeUntil(job.startsAt, now);
+  const details = joinDetails([formatJobSchedule(job, now), job.venueSnapshot.name]);
   const summary =
     joinDetails([
       applicantCount > 0 && t('home.appliedCount', { count: applicantCount }),
@@ -26,7 +27,7 @@ export function HighlightCard({ highlight, now }: HighlightCardProps): ReactElem
   return (
     <Card variant="highlighted">
       <Pressable
-        accessibilityLabel={[t('home.needsYou'), job.title, timeUntilStart, summary].join(', ')}
+        accessibilityLabel={[t('home.needsYou'), job.title, details, summary].join(', ')}
         onPress={() => router.navigate(`/jobs/${job.id}`)}
       >
         <Column>
@@ -34,11 +35,16 @@ export function HighlightCard({ highlight, now }: HighlightCardProps): ReactElem
             <Text variant="overline" color="accent">
               {t('home.needsYou')}
             </Text>
-            <Badge tone="warning" icon={Clock} label={timeUntilStart} />
+            <Badge tone="warning" icon={Clock} label={formatTimeUntil(job.startsAt, now)} />
           </Row>
-          <Text variant="heading" numberOfLines={2}>
-            {job.title}
-          </Text>
+          <Column gap="none">
+            <Text variant="heading" numberOfLines={2}>
+              {job.title}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {details}
+            </Text>
+          </Column>
           <Row gap="sm">
             <AvatarStack users={performers} />
             <Text variant="caption" flex>

@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/theme';
 import { ScheduleBadge } from '@/features/schedule/components/ScheduleBadge';
 import { getScheduleItemHref } from '@/features/schedule/scheduleItems';
 import type { ScheduleItem } from '@/types/api';
-import { formatRelativeDay } from '@/utils/dates';
+import { formatShortDay } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 const STEPS = ['posted', 'offered', 'booked', 'paid'] as const;
@@ -23,7 +23,7 @@ export function JobProgressCard({ item, now }: { item: ScheduleItem; now: Date }
   const { job, status, applicantCount } = item;
   const { step, tone } = getProgress(item);
   const details = joinDetails([
-    formatRelativeDay(job.date, now),
+    formatShortDay(job.date, now),
     job.venueSnapshot.name,
     status === 'open' && applicantCount > 0 && t('home.appliedCount', { count: applicantCount }),
   ]);

@@ -97,6 +97,7 @@ export function OfferSheet({
       <FormChipSelect
         control={control}
         name="expiresInMinutes"
+        layout="scroll"
         label={t('offers.sheet.replyTime')}
         hint={
           expiresAtStart

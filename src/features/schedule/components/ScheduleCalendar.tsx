@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, MonthCalendar, Overline, PagedList, Text } from '@/components/ui';
-import type { Tone } from '@/constants/theme';
+import { MonthCalendar, Overline, PagedList, Text } from '@/components/ui';
+import { spacing, type Tone } from '@/constants/theme';
 import { UnavailableDateSwitch } from '@/features/availability/components/UnavailableDateSwitch';
 import { useUnavailableDates } from '@/features/availability/hooks/useUnavailableDates';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -63,11 +64,15 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
         </>
       }
       emptyState={
-        <Card gap="xs">
-          <Text color="secondary">{t('schedule.emptyDay')}</Text>
-          {isPerformer && selectedDate >= today && <UnavailableDateSwitch date={selectedDate} />}
-        </Card>
+        <Text color="secondary" style={styles.emptyDay}>
+          {t('schedule.emptyDay')}
+        </Text>
       }
+      footer={isPerformer && selectedDate >= today && <UnavailableDateSwitch date={selectedDate} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyDay: { marginBottom: spacing.md },
+});

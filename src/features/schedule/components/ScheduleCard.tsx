@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobCard } from '@/components/JobCard';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { ScheduleItem } from '@/types/api';
 import { formatTime } from '@/utils/times';
 
@@ -17,9 +18,11 @@ interface ScheduleCardProps {
 export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElement {
   const { t } = useTranslation();
   const { job, status } = item;
+  const hasBothRoles = useCurrentUser().roles.length > 1;
 
   function getDetail(): string | null {
     if (status === 'open') return t('schedule.applicantCount', { count: item.applicantCount });
+    if (item.role === 'booker') return hasBothRoles ? t('schedule.ownJob') : null;
     if (status === 'booked' && job.arrivalTime) {
       return t('schedule.arrival', { time: formatTime(job.arrivalTime) });
     }
