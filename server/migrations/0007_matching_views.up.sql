@@ -71,10 +71,12 @@ CREATE VIEW job_eligible_performers AS
         );
 
 CREATE VIEW job_candidates AS
-    SELECT sources.job_id, sources.starts_at, sources.performer_id, sources.source, sources.valid_from, sources.valid_until,
+    SELECT sources.job_id, sources.starts_at, sources.performer_id, sources.source, sources.valid_from,
+        sources.valid_until,
         eligible.has_matching_act, eligible.is_in_range, eligible.has_overlapping_booking
     FROM job_candidate_sources AS sources
-    JOIN job_eligible_performers AS eligible ON eligible.job_id = sources.job_id AND eligible.performer_id = sources.performer_id;
+    JOIN job_eligible_performers AS eligible ON eligible.job_id = sources.job_id
+        AND eligible.performer_id = sources.performer_id;
 
 -- The rows of job_candidates that warrant an alert. Earlier applicants get job_reopened instead.
 CREATE VIEW job_alert_recipients AS

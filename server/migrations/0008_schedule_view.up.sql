@@ -32,14 +32,16 @@ CREATE VIEW schedule_entries AS
         CROSS JOIN LATERAL (SELECT * FROM jobs WHERE jobs.id = applications.job_id OFFSET 0) AS jobs
         -- A candidate whom the booker declined has an application row but never took part.
         WHERE (applications.initiated_by = 'performer' OR EXISTS (
-            SELECT FROM offers WHERE offers.performer_id = applications.performer_id AND offers.job_id = applications.job_id
+            SELECT FROM offers WHERE offers.performer_id = applications.performer_id
+                AND offers.job_id = applications.job_id
         ))
         -- A block hides a job from a performer who has no booking of it.
         AND (jobs.booked_performer_id = applications.performer_id OR NOT EXISTS (
             SELECT FROM block_pairs
             WHERE block_pairs.user_id = applications.performer_id AND block_pairs.other_user_id = jobs.booker_id
                 AND NOT EXISTS (
-                    SELECT FROM bookings WHERE bookings.job_id = jobs.id AND bookings.performer_id = applications.performer_id
+                    SELECT FROM bookings WHERE bookings.job_id = jobs.id
+                        AND bookings.performer_id = applications.performer_id
                 )
         ))
     ) AS members;

@@ -3,7 +3,8 @@ INSERT INTO sessions (id, token_hash, user_id, created_at, last_used_at)
 VALUES (@id, @token_hash, @user_id, @now, @now);
 
 -- name: GetSessionByToken :one
-SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.home_lat, users.home_lng, users.radius_km, users.country
+SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.home_lat, users.home_lng, users.radius_km,
+    users.country
 FROM sessions
 JOIN users ON users.id = sessions.user_id
 WHERE sessions.token_hash = @token_hash AND sessions.last_used_at > @idle_cutoff;

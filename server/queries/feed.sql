@@ -23,10 +23,12 @@ WITH probed AS (
                 AND jobs.fee_minor >= sqlc.arg(min_fee_minor)::bigint
                 AND (sqlc.narg(currency)::text IS NULL OR jobs.currency = sqlc.narg(currency)::text)
                 AND (cardinality(sqlc.arg(act_kinds)::text[]) = 0 OR jobs.act_kind = ANY(sqlc.arg(act_kinds)::text[]))
-                AND (cardinality(sqlc.arg(skills)::text[]) = 0 OR jobs.skill IS NULL OR jobs.skill = ANY(sqlc.arg(skills)::text[]))
+                AND (cardinality(sqlc.arg(skills)::text[]) = 0 OR jobs.skill IS NULL
+                    OR jobs.skill = ANY(sqlc.arg(skills)::text[]))
                 AND jobs.booker_id <> sqlc.arg(viewer_id)::uuid
                 AND jobs.booker_id <> ALL(ARRAY(
-                    SELECT block_pairs.other_user_id FROM block_pairs WHERE block_pairs.user_id = sqlc.arg(viewer_id)::uuid
+                    SELECT block_pairs.other_user_id FROM block_pairs
+                    WHERE block_pairs.user_id = sqlc.arg(viewer_id)::uuid
                 ))
             -- Keeps the subquery from being flattened, so that each distance is computed once.
             OFFSET 0

@@ -12,11 +12,13 @@ WITH indexed AS (
 ), keyed AS (
     SELECT indexed.job_id, indexed.status,
         coalesce(indexed.active_index, cardinality(sqlc.arg(active_statuses)::text[]) + 1)::integer AS status_index,
-        (CASE WHEN indexed.active_index IS NULL THEN -indexed.start_seconds ELSE indexed.start_seconds END)::bigint AS start_key
+        (CASE WHEN indexed.active_index IS NULL THEN -indexed.start_seconds
+            ELSE indexed.start_seconds END)::bigint AS start_key
     FROM indexed
 )
 SELECT keyed.job_id, keyed.status, keyed.status_index, keyed.start_key FROM keyed
-WHERE (keyed.status_index, keyed.start_key, keyed.job_id) > (@after_status_index::integer, @after_start_key::bigint, @after_id::uuid)
+WHERE (keyed.status_index, keyed.start_key, keyed.job_id)
+    > (@after_status_index::integer, @after_start_key::bigint, @after_id::uuid)
 ORDER BY keyed.status_index, keyed.start_key, keyed.job_id
 LIMIT @row_limit;
 
