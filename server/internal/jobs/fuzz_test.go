@@ -17,12 +17,13 @@ func FuzzCursor(f *testing.F) {
 	f.Add(`{"date":"0000-01-01T00:00:00Z","statusIndex":-2147483648,"startKey":9223372036854775807}`)
 	f.Add(`null`)
 	f.Add(`[`)
+	performer := servertest.Start(f).CreateApplication(servertest.JobOptions{}).Performer
 	f.Fuzz(func(t *testing.T, sortKey string) {
-		application := servertest.Start(t).CreateApplication(servertest.JobOptions{})
+		performer.T = t
 		cursor := base64.RawURLEncoding.EncodeToString([]byte(sortKey))
 
 		for _, path := range []string{"/jobs", "/schedule", "/venues"} {
-			response := application.Performer.Request(http.MethodGet, path+"?cursor="+cursor, nil)
+			response := performer.Request(http.MethodGet, path+"?cursor="+cursor, nil)
 
 			require.Contains(t, []int{http.StatusOK, http.StatusUnprocessableEntity}, response.StatusCode, path)
 		}
