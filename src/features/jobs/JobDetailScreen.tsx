@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSkeleton, DetailScreen, QueryBoundary, QueryScreen } from '@/components/ui';
 import { actKindVisuals } from '@/constants/actKinds';
+import { useApplicants } from '@/features/applicants/hooks/useApplicants';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { findCachedJobSummary } from './cachedJobSummary';
@@ -21,6 +22,9 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactElement {
     goneMessage: t('jobs.goneMessage'),
   };
   const summary = query.data ? undefined : findCachedJobSummary(jobId);
+  const isOwnJob = (query.data ?? summary)?.bookerId === user.id;
+  // With a cached summary, these requests run in parallel with the job's.
+  const applicantsResult = useApplicants(jobId, { enabled: isOwnJob });
 
   if (summary) {
     return (
@@ -36,8 +40,13 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactElement {
   return (
     <QueryScreen {...boundaryProps} title={t('jobs.title')}>
       {(job) =>
-        job.bookerId === user.id ? (
-          <BookerJobDetail key={job.id} job={job} onRefresh={query.refetch} />
+        isOwnJob ? (
+          <BookerJobDetail
+            key={job.id}
+            job={job}
+            applicantsResult={applicantsResult}
+            onRefresh={query.refetch}
+          />
         ) : (
           <PerformerJobDetail key={job.id} job={job} onRefresh={query.refetch} />
         )

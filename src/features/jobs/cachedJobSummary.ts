@@ -3,7 +3,7 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { queryKeys } from '@/constants/queryKeys';
 import { flattenPages, type Page } from '@/hooks/usePagedQuery';
 import { queryClient } from '@/lib/queryClient';
-import type { JobSummary, ScheduleItem } from '@/types/api';
+import type { Dashboard, JobSummary, ScheduleItem } from '@/types/api';
 
 function listCachedItems<Item>(queryKey: QueryKey): Item[] {
   return queryClient
@@ -11,10 +11,14 @@ function listCachedItems<Item>(queryKey: QueryKey): Item[] {
     .flatMap(([, data]) => (data ? flattenPages(data) : []));
 }
 
-/** Returns the job's row from any cached feed or from the cached schedule. */
+/** Returns the job's row from a cached feed, schedule list or dashboard. */
 export function findCachedJobSummary(jobId: string): JobSummary | undefined {
+  const scheduleItems = [
+    ...listCachedItems<ScheduleItem>(queryKeys.schedule.list),
+    ...(queryClient.getQueryData<Dashboard>(queryKeys.dashboard)?.activeJobs ?? []),
+  ];
   return [
     ...listCachedItems<JobSummary>(queryKeys.jobs.feed({})),
-    ...listCachedItems<ScheduleItem>(queryKeys.schedule.list).map(({ job }) => job),
+    ...scheduleItems.map(({ job }) => job),
   ].find(({ id }) => id === jobId);
 }

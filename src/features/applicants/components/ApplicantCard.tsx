@@ -2,15 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Text } from '@/components/ui';
-import { UserRow } from '@/components/UserRow';
 import { t } from '@/lib/i18n';
 import type { UserSummary } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 
 import { ApplicantActions, type ApplicantProps } from './ApplicantActions';
-import { ApplicantBadge } from './ApplicantBadge';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { ApplicantRow } from './ApplicantRow';
 
 function formatExperience(performer: UserSummary): string {
   const { completedBookingCount, cancelledBookingCount } = performer;
@@ -23,17 +21,8 @@ function formatExperience(performer: UserSummary): string {
 
 export function ApplicantCard({ job, applicant, onOffer }: ApplicantProps): ReactElement {
   const { performer, application, group } = applicant;
-  const isCompact = useIsCompactLayout();
-  const badge = <ApplicantBadge applicant={applicant} />;
   const identity = (
-    <>
-      <UserRow
-        user={performer}
-        trailing={!isCompact && badge}
-        onPress={() => router.navigate(`/users/${performer.id}`)}
-      />
-      {isCompact && badge}
-    </>
+    <ApplicantRow applicant={applicant} onPress={() => router.navigate(`/users/${performer.id}`)} />
   );
 
   if (group === 'closed') return <Card>{identity}</Card>;

@@ -7,7 +7,7 @@ import { listApplications, listCandidates } from '@/services/applicants';
 
 import { mergeApplicants, type Applicant } from '../applicantList';
 
-interface ApplicantsResult {
+export interface ApplicantsResult {
   query: PagedQueryState;
   applicants: Applicant[];
   /** Whether both lists were fetched after mounting, rather than restored from the cache. */
@@ -15,14 +15,16 @@ interface ApplicantsResult {
 }
 
 /** Queries a job's applications and candidates as one paged list. */
-export function useApplicants(jobId: string): ApplicantsResult {
+export function useApplicants(jobId: string, { enabled = true } = {}): ApplicantsResult {
   const applications = usePagedQuery({
     queryKey: queryKeys.jobs.applications(jobId),
     fetchPage: (cursor) => listApplications(jobId, cursor),
+    enabled,
   });
   const candidates = usePagedQuery({
     queryKey: queryKeys.jobs.candidates(jobId),
     fetchPage: (cursor) => listCandidates(jobId, cursor),
+    enabled,
   });
   const queries = [applications, candidates];
   const incompleteQueries = queries.filter((query) => query.hasNextPage);

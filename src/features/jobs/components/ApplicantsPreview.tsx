@@ -6,24 +6,20 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  Card,
   CardSkeleton,
   ErrorNotice,
   IconTile,
   Notice,
   Row,
+  RowGroup,
   SectionHeading,
   Text,
 } from '@/components/ui';
-import { UserRow } from '@/components/UserRow';
-import { ApplicantBadge } from '@/features/applicants/components/ApplicantBadge';
-import type { useApplicants } from '@/features/applicants/hooks/useApplicants';
+import { ApplicantRow } from '@/features/applicants/components/ApplicantRow';
+import type { ApplicantsResult } from '@/features/applicants/hooks/useApplicants';
 import type { Job } from '@/types/api';
 
-interface ApplicantsPreviewProps extends Pick<
-  ReturnType<typeof useApplicants>,
-  'query' | 'applicants'
-> {
+interface ApplicantsPreviewProps extends Pick<ApplicantsResult, 'query' | 'applicants'> {
   job: Job;
 }
 
@@ -47,13 +43,11 @@ export function ApplicantsPreview({
       return <ErrorNotice error={query.error} onRetry={query.refetch} />;
     }
     return (
-      <Card>
+      <RowGroup gap="md">
         {applicants.slice(0, PREVIEW_COUNT).map((applicant) => (
-          <UserRow
+          <ApplicantRow
             key={applicant.performer.id}
-            user={applicant.performer}
-
-            trailing={<ApplicantBadge applicant={applicant} />}
+            applicant={applicant}
             onPress={openApplicants}
           />
         ))}
@@ -65,7 +59,7 @@ export function ApplicantsPreview({
             </Text>
           </Row>
         )}
-      </Card>
+      </RowGroup>
     );
   }
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Button, DetailScreen, Notice, Row } from '@/components/ui';
 import { actKindVisuals } from '@/constants/actKinds';
-import { useApplicants } from '@/features/applicants/hooks/useApplicants';
+import type { ApplicantsResult } from '@/features/applicants/hooks/useApplicants';
 import { PushPermissionPrompt } from '@/features/notifications/components/PushPermissionPrompt';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
@@ -26,14 +26,19 @@ import { ShareJobButton } from './ShareJobButton';
 
 interface BookerJobDetailProps {
   job: Job;
+  applicantsResult: ApplicantsResult;
   onRefresh: () => unknown;
 }
 
-export function BookerJobDetail({ job, onRefresh }: BookerJobDetailProps): ReactElement {
+export function BookerJobDetail({
+  job,
+  applicantsResult,
+  onRefresh,
+}: BookerJobDetailProps): ReactElement {
   const { t } = useTranslation();
   const shareJob = useShareJob();
   const cancelSheet = useDisclosure();
-  const { query, applicants } = useApplicants(job.id);
+  const { query, applicants } = applicantsResult;
   const state = getBookerState(job, useNow());
   const { allowedActions } = job;
   const canEdit = allowedActions.includes('edit') || allowedActions.includes('edit_notes');

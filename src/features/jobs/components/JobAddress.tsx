@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, RowGroup, SectionHeading } from '@/components/ui';
 import type { VenueSnapshot } from '@/types/api';
+import { formatVenueAddress } from '@/utils/venueAddress';
 
 export function JobAddress({ venue }: { venue: VenueSnapshot }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function JobAddress({ venue }: { venue: VenueSnapshot }): ReactElement {
     <>
       <SectionHeading title={t('jobs.address')} />
       <RowGroup>
-        {venue.address && <ListRow icon={MapPin} label={venue.address} description={venue.town} />}
+        {venue.address && <ListRow icon={MapPin} label={formatVenueAddress(venue)} />}
         {venue.accessNotes && <ListRow icon={DoorOpen} label={venue.accessNotes} />}
       </RowGroup>
       <Notice tone="neutral" icon={Lock}>
