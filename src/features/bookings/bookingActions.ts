@@ -62,5 +62,7 @@ export function getFooterAction(booking: Booking): BookingActionName | undefined
   // The dispute's card holds the next step.
   if (hasActiveDispute(booking)) return undefined;
   const availability = getAvailability(booking);
+  // Otherwise it would replace `markEnRoute` under the same tap. It remains in the menu.
+  if (booking.enRouteAt) availability.cancelBooking = false;
   return FOOTER_ACTIONS[booking.status].find((name) => availability[name]);
 }

@@ -28,6 +28,11 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
   const unavailableDates = useUnavailableDates().data?.filter((date) => date.startsWith(month));
 
   const items = query.data ?? [];
+  const selectedItems = items.filter(({ job }) => job.date === selectedDate);
+  const isBooked = selectedItems.some(
+    ({ role, status }) => role === 'performer' && status === 'booked',
+  );
+  const canSetUnavailable = isPerformer && selectedDate >= today && !isBooked;
   const markers = buildMarkers(items, unavailableDates);
   const visibleTones = Object.values(markers).flat();
   const legend: { tone: Tone; label: string }[] = [
@@ -46,7 +51,7 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
   return (
     <PagedList
       query={query}
-      items={items.filter(({ job }) => job.date === selectedDate)}
+      items={selectedItems}
       keyExtractor={({ job }) => job.id}
       renderItem={(item) => <ScheduleCard item={item} />}
       header={
@@ -68,7 +73,7 @@ export function ScheduleCalendar({ header }: { header: ReactNode }): ReactElemen
           {t('schedule.emptyDay')}
         </Text>
       }
-      footer={isPerformer && selectedDate >= today && <UnavailableDateSwitch date={selectedDate} />}
+      footer={canSetUnavailable && <UnavailableDateSwitch date={selectedDate} />}
     />
   );
 }

@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChipSelect,
+  Column,
   IconTile,
   Notice,
-  Row,
   Sheet,
   Text,
   type SheetControlProps,
@@ -48,16 +48,16 @@ export function StandbySheet({ isOpen, onClose }: SheetControlProps): ReactEleme
         />
       }
     >
-      <Text color="secondary">
-        {t('standby.description', { town: homeTown, distance: formatDistance(radiusKm) })}
-      </Text>
-      <Row>
+      <Column gap="none" align="flex-start">
+        <Text color="secondary">
+          {t('standby.description', { town: homeTown, distance: formatDistance(radiusKm) })}
+        </Text>
         <Button
           variant="link"
           label={t('standby.changeArea')}
           onPress={() => router.navigate('/settings/home-area')}
         />
-      </Row>
+      </Column>
       <ChipSelect
         label={t('standby.duration')}
         options={DURATIONS_HOURS.map((count) => ({
