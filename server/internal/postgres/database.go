@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"understudy/server/internal/db"
 )
@@ -46,9 +47,10 @@ func Open(ctx context.Context, databaseURL string, now func() time.Time) (*Datab
 	return &Database{Queries: db.New(pool), Pool: pool, now: now, tasks: tasks}, nil
 }
 
-// configureConn makes timestamps UTC in SQL and in Go. It also disables JIT compilation, which
-// takes longer than any of our queries.
+// configureConn transfers UUIDs in binary and makes timestamps UTC in SQL and in Go. It also
+// disables JIT compilation, which takes longer than any of our queries.
 func configureConn(ctx context.Context, conn *pgx.Conn) error {
+	pgxuuid.Register(conn.TypeMap())
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -1,0 +1,21 @@
+package httpapi
+
+import (
+	"github.com/goccy/go-json"
+	"github.com/oapi-codegen/runtime"
+)
+
+// jsonCodec encodes responses with go-json, which is faster than encoding/json. Requests are still
+// decoded by encoding/json, whose error types writeDecodingError reads.
+type jsonCodec struct {
+	runtime.StdJSONCodec
+}
+
+func (jsonCodec) Marshal(value any) ([]byte, error) {
+	return json.Marshal(value)
+}
+
+// The codec is process-wide and must be set before any request.
+func init() {
+	runtime.SetJSONCodec(jsonCodec{})
+}
