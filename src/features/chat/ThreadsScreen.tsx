@@ -24,7 +24,7 @@ export function ThreadsScreen(): ReactElement {
   return (
     <TabScreen
       overline={
-        messageCount > 0 ? t('chat.unreadCount', { count: messageCount }) : t('chat.allRead')
+        messageCount > 0 ? t('chat.unreadCount', { count: messageCount }) : t('chat.overline')
       }
       title={t('navigation.messages')}
       headerRight={<NotificationBell />}

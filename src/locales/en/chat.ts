@@ -2,7 +2,7 @@ import type { ThreadEventType } from '@/types/api';
 
 export const chat = {
   unreadCount: '{{count}} unread',
-  allRead: 'Nothing unread',
+  overline: 'About your jobs',
   emptyTitle: 'No messages yet',
   emptyMessage: {
     performer: 'Apply for a job and you can talk to its booker here.',
