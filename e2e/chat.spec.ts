@@ -75,7 +75,7 @@ test('a message whose acknowledgement is lost is sent again and stored once', as
       if (!isLost) appSocket.send(payload);
     });
   });
-  await page.reload();
+  await page.goto(path);
 
   await sendText(page, 'On my way');
 

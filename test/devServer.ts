@@ -9,6 +9,7 @@ import { waitUntil } from './waitUntil';
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
 const BINARY_PATH = path.join(SERVER_DIRECTORY, 'bin/devserver');
 const STARTUP_TIMEOUT_MS = 60_000;
+const START_TIME = '2027-06-01T12:00:00Z';
 
 /** Returns the URL of `databaseName` on the PostgreSQL server of DATABASE_URL. */
 function getDatabaseUrl(databaseName: string) {
@@ -36,7 +37,7 @@ export function buildDevServer() {
   });
 }
 
-/** Starts the built dev server on a new database and a free port. */
+/** Starts the built dev server on a new database and a free port, with its clock at START_TIME. */
 export async function startDevServer({ isSeeded = false } = {}) {
   const databaseName = `understudy_app_test_${randomBytes(8).toString('hex')}`;
   const address = `127.0.0.1:${await findFreePort()}`;
@@ -75,6 +76,13 @@ export async function startDevServer({ isSeeded = false } = {}) {
   } catch (error) {
     child.kill('SIGKILL');
     throw new Error(`The dev server did not start:\n${output}`, { cause: error });
+  }
+  // The seed is dated relative to the system clock.
+  if (!isSeeded) {
+    await fetch(`${apiUrl}/dev/clock`, {
+      method: 'PUT',
+      body: JSON.stringify({ now: START_TIME }),
+    });
   }
   return { apiUrl, stop };
 }

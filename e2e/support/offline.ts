@@ -6,8 +6,8 @@ import type { Page } from '@playwright/test';
  */
 export async function restartOffline(page: Page, apiUrl: string, cachedText: string) {
   let isOffline = true;
-  const appUrl = page.url();
   await page.waitForFunction((text) => localStorage.queryCache?.includes(text), cachedText);
+  const appUrl = page.url();
   await page.goto('about:blank');
   await page.route(`${apiUrl}/**`, (route) => (isOffline ? route.abort() : route.continue()));
   await page.routeWebSocket('**/ws', (socket) =>

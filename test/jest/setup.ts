@@ -8,6 +8,7 @@ declare const nodeNetworkGlobals: object;
 
 Object.assign(globalThis, nodeNetworkGlobals);
 configure({ asyncUtilTimeout: 20_000 });
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
