@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui';
 import { usePaymentTotals } from '@/features/payments/hooks/usePayments';
 import { useActiveRole } from '@/hooks/useActiveRole';
+import { useServerConfig } from '@/hooks/useServerConfig';
 import type { User } from '@/types/api';
 import { formatDistance } from '@/utils/distance';
 import { formatMoney } from '@/utils/money';
@@ -32,6 +33,7 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
     user.homeTown,
     isPerformer && formatDistance(user.radiusKm, user.distanceUnit),
   ]);
+  const hasPushSettings = useServerConfig()?.push !== false;
 
   return (
     <>
@@ -74,11 +76,13 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
         />
       </RowGroup>
       <RowGroup>
-        <ListRow
-          icon={Bell}
-          label={t('settings.notifications.title')}
-          onPress={() => router.navigate('/settings/notifications')}
-        />
+        {hasPushSettings && (
+          <ListRow
+            icon={Bell}
+            label={t('settings.notifications.title')}
+            onPress={() => router.navigate('/settings/notifications')}
+          />
+        )}
         <ListRow
           icon={Ban}
           label={t('moderation.listTitle')}
