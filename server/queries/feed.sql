@@ -1,7 +1,7 @@
 -- name: SearchJobs :many
 -- Probes jobs_feed_idx one day at a time and stops after the day that fills the page. Ordering by
 -- the series' ordinality needs no sort, so later days are never read. Only the rows of the final
--- page are joined to the table.
+-- page are joined to the table, and their long text columns are not read.
 WITH probed AS (
     SELECT nearby.id, nearby.local_date, nearby.distance_km, nearby.starts_at
     FROM generate_series(
@@ -50,7 +50,10 @@ WITH probed AS (
     ORDER BY probed.local_date, probed.distance_km, probed.starts_at, probed.id
     LIMIT sqlc.arg(row_limit)::integer
 )
-SELECT sqlc.embed(jobs), page.distance_km::float8 AS distance_km, applications.status AS application_status
+SELECT jobs.id, jobs.booker_id, jobs.title, jobs.act_kind, jobs.skill, jobs.venue_name, jobs.town, jobs.lat, jobs.lng,
+    jobs.local_date, jobs.start_time, jobs.end_time, jobs.ends_next_day, jobs.arrival_time, jobs.starts_at,
+    jobs.ends_at, jobs.application_deadline, jobs.time_zone, jobs.fee_minor, jobs.currency, jobs.status,
+    jobs.created_at, page.distance_km::float8 AS distance_km, applications.status AS application_status
 FROM page
 JOIN jobs ON jobs.id = page.id
 LEFT JOIN applications ON applications.job_id = page.id AND applications.performer_id = sqlc.arg(viewer_id)::uuid

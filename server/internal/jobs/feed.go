@@ -51,15 +51,23 @@ func (s *Service) SearchJobs(
 	}
 
 	rows, nextCursor := postgres.TrimPage(page, rows, func(row db.SearchJobsRow) feedKey {
-		return feedKey{Date: row.Job.LocalDate, DistanceKm: row.DistanceKm, StartsAt: row.Job.StartsAt, ID: row.Job.ID}
+		return feedKey{Date: row.LocalDate, DistanceKm: row.DistanceKm, StartsAt: row.StartsAt, ID: row.ID}
 	})
-	items := convert.Slice(rows, func(row db.SearchJobsRow) api.JobSummary {
-		summary := jobmodel.ToSummary(row.Job)
-		summary.DistanceKm = new(roundDistance(row.DistanceKm))
-		summary.ApplicationStatus = convert.StringPointer[api.ApplicationStatus](row.ApplicationStatus)
-		return summary
+	return api.JobSummaryPage{Items: convert.Slice(rows, toFeedItem), NextCursor: nextCursor}, nil
+}
+
+func toFeedItem(row db.SearchJobsRow) api.JobSummary {
+	summary := jobmodel.ToSummary(db.Job{
+		ID: row.ID, BookerID: row.BookerID, Title: row.Title, ActKind: row.ActKind, Skill: row.Skill,
+		VenueName: row.VenueName, Town: row.Town, Lat: row.Lat, Lng: row.Lng, TimeZone: row.TimeZone,
+		LocalDate: row.LocalDate, StartTime: row.StartTime, EndTime: row.EndTime, EndsNextDay: row.EndsNextDay,
+		ArrivalTime: row.ArrivalTime, StartsAt: row.StartsAt, EndsAt: row.EndsAt,
+		ApplicationDeadline: row.ApplicationDeadline, FeeMinor: row.FeeMinor, Currency: row.Currency,
+		Status: row.Status, CreatedAt: row.CreatedAt,
 	})
-	return api.JobSummaryPage{Items: items, NextCursor: nextCursor}, nil
+	summary.DistanceKm = new(roundDistance(row.DistanceKm))
+	summary.ApplicationStatus = convert.StringPointer[api.ApplicationStatus](row.ApplicationStatus)
+	return summary
 }
 
 func validateFilters(params api.SearchJobsParams) error {

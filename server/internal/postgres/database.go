@@ -47,7 +47,7 @@ func Open(ctx context.Context, databaseURL string, now func() time.Time) (*Datab
 	return &Database{Queries: db.New(pool), Pool: pool, now: now, tasks: tasks}, nil
 }
 
-// configureConn transfers UUIDs in binary and makes timestamps UTC in SQL and in Go. It also
+// configureConn encodes UUID parameters in binary and makes timestamps UTC in SQL and in Go. It also
 // disables JIT compilation, which takes longer than any of our queries.
 func configureConn(ctx context.Context, conn *pgx.Conn) error {
 	pgxuuid.Register(conn.TypeMap())
