@@ -82,17 +82,14 @@ WHERE recipients.performer_id = ANY(ARRAY(SELECT inserted.performer_id FROM inse
 
 -- name: CreateStandbyAlerts :many
 -- Returns the jobs of which the performer had not been alerted since they were last opened.
-WITH inserted AS (
-    INSERT INTO job_alerts (job_id, reopen_count, performer_id)
-    SELECT matches.job_id, matches.reopen_count, matches.performer_id
-    FROM job_alert_recipients AS matches
-    WHERE matches.performer_id = @performer_id AND matches.source = 'standby' AND matches.valid_until > @now
-        AND matches.starts_at > @now AND matches.starts_at <= sqlc.arg(now)::timestamptz + standby_window()
-    ORDER BY matches.job_id
-    ON CONFLICT DO NOTHING
-    RETURNING job_alerts.job_id
-)
-SELECT jobs.* FROM inserted JOIN jobs ON jobs.id = inserted.job_id ORDER BY jobs.starts_at DESC;
+INSERT INTO job_alerts (job_id, reopen_count, performer_id)
+SELECT matches.job_id, matches.reopen_count, matches.performer_id
+FROM job_alert_recipients AS matches
+WHERE matches.performer_id = @performer_id AND matches.source = 'standby' AND matches.valid_until > @now
+    AND matches.starts_at > @now AND matches.starts_at <= sqlc.arg(now)::timestamptz + standby_window()
+ORDER BY matches.job_id
+ON CONFLICT DO NOTHING
+RETURNING job_alerts.job_id;
 
 -- name: ScheduleJobAlerts :exec
 INSERT INTO scheduled_job_alerts (job_id, due_at)

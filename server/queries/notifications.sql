@@ -6,7 +6,20 @@ WHERE users.id = ANY(@user_ids::uuid[]) AND users.deleted_at IS NULL
 ON CONFLICT (user_id, ref_id) WHERE type = 'message_received' DO UPDATE
 SET sequence = excluded.sequence, created_at = excluded.created_at, read = false,
     event_count = CASE WHEN notifications.read THEN 1 ELSE notifications.event_count + 1 END
-RETURNING notifications.id, notifications.user_id, EXISTS (
+RETURNING notifications.id, notifications.user_id, notifications.job_id, EXISTS (
+    SELECT FROM sessions
+    JOIN push_tokens ON push_tokens.session_id = sessions.id
+    WHERE sessions.user_id = notifications.user_id
+) AS has_push_token;
+
+-- name: CreateJobAlertNotifications :many
+-- The soonest job is inserted last, so that it heads the feed.
+INSERT INTO notifications (user_id, type, ref_type, ref_id, job_id, actor_id, parameters, created_at)
+SELECT users.id, 'job_alert', 'job', jobs.id, jobs.id, jobs.booker_id, '{}', @now
+FROM jobs, users
+WHERE jobs.id = ANY(@job_ids::uuid[]) AND users.id = @user_id AND users.deleted_at IS NULL
+ORDER BY jobs.starts_at DESC
+RETURNING notifications.id, notifications.user_id, notifications.job_id, EXISTS (
     SELECT FROM sessions
     JOIN push_tokens ON push_tokens.session_id = sessions.id
     WHERE sessions.user_id = notifications.user_id

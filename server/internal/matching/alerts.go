@@ -73,23 +73,24 @@ func sendJobAlerts(ctx context.Context, tx *postgres.Tx, jobID uuid.UUID) error 
 	if err := notifyPerformers(ctx, tx, job, api.NotificationTypeFavoriteJobAlert, favoriteIDs...); err != nil {
 		return err
 	}
-	return notifyPerformers(ctx, tx, job, api.NotificationTypeJobAlert, standbyIDs...)
+	if err := notifyPerformers(ctx, tx, job, api.NotificationTypeJobAlert, standbyIDs...); err != nil {
+		return err
+	}
+	// The booker's alertedCount and candidates have changed.
+	return realtime.PublishJobUpdated(ctx, tx, jobID)
 }
 
 func sendStandbyAlerts(ctx context.Context, tx *postgres.Tx, performerID uuid.UUID) error {
-	jobs, err := tx.CreateStandbyAlerts(ctx, db.CreateStandbyAlertsParams{PerformerID: performerID, Now: tx.Now})
+	jobIDs, err := tx.CreateStandbyAlerts(ctx, db.CreateStandbyAlertsParams{PerformerID: performerID, Now: tx.Now})
 	if err != nil {
 		return fmt.Errorf("create standby alerts of performer %s: %w", performerID, err)
 	}
-	for _, job := range jobs {
-		if err := notifyPerformers(ctx, tx, job, api.NotificationTypeJobAlert, performerID); err != nil {
-			return err
-		}
+	if err := notifications.CreateJobAlerts(ctx, tx, performerID, jobIDs); err != nil {
+		return err
 	}
-	return nil
+	return realtime.PublishJobUpdated(ctx, tx, jobIDs...)
 }
 
-// notifyPerformers also publishes job.updated, since the booker's alertedCount and candidates have changed.
 func notifyPerformers(
 	ctx context.Context,
 	tx *postgres.Tx,
@@ -104,8 +105,5 @@ func notifyPerformers(
 		JobID:   job.ID,
 		ActorID: &job.BookerID,
 	}
-	if err := notifications.Create(ctx, tx, alert, performerIDs...); err != nil {
-		return err
-	}
-	return realtime.PublishJobUpdated(ctx, tx, job.ID)
+	return notifications.Create(ctx, tx, alert, performerIDs...)
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"understudy/server/internal/api"
+	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/realtime"
@@ -65,17 +66,43 @@ func Create(ctx context.Context, tx *postgres.Tx, input Input, userIDs ...uuid.U
 	if err != nil {
 		return fmt.Errorf("create %s notifications: %w", input.Type, err)
 	}
+	return publishNotifications(ctx, tx, input.Type, rows)
+}
 
+// CreateJobAlerts adds a job_alert for each job in jobIDs to the feed of userID, as Create does for
+// one job. The statement count does not depend on len(jobIDs).
+func CreateJobAlerts(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, jobIDs []uuid.UUID) error {
+	alertRows, err := tx.CreateJobAlertNotifications(ctx, db.CreateJobAlertNotificationsParams{
+		UserID: userID,
+		JobIDs: jobIDs,
+		Now:    tx.Now,
+	})
+	if err != nil {
+		return fmt.Errorf("create job alerts of user %s: %w", userID, err)
+	}
+	rows := convert.Slice(alertRows, func(row db.CreateJobAlertNotificationsRow) db.CreateNotificationsRow {
+		return db.CreateNotificationsRow(row)
+	})
+	return publishNotifications(ctx, tx, api.NotificationTypeJobAlert, rows)
+}
+
+// publishNotifications publishes the events of rows and enqueues one push task for all of them.
+func publishNotifications(
+	ctx context.Context,
+	tx *postgres.Tx,
+	notificationType api.NotificationType,
+	rows []db.CreateNotificationsRow,
+) error {
 	var task pushTask
 	var events []realtime.Event
 	for _, row := range rows {
 		events = append(events, realtime.Event{Type: realtime.EventNotificationNew, UserID: row.UserID, RefID: row.ID})
-		if templates[input.Type].category == api.PushCategoryJobAlerts {
+		if templates[notificationType].category == api.PushCategoryJobAlerts {
 			// An alerted performer is not yet a participant of the job, but their job list has changed.
 			events = append(events, realtime.Event{
 				Type:   realtime.EventJobUpdated,
 				UserID: row.UserID,
-				RefID:  input.JobID,
+				RefID:  row.JobID,
 			})
 		}
 		if row.HasPushToken {

@@ -52,14 +52,14 @@ func Publish(ctx context.Context, tx *postgres.Tx, events ...Event) error {
 	return nil
 }
 
-// PublishJobUpdated sends job.updated to the booker of jobID and to every performer who has an
-// application or a thread on it.
-func PublishJobUpdated(ctx context.Context, tx *postgres.Tx, jobID uuid.UUID) error {
-	userIDs, err := tx.ListJobParticipantIDs(ctx, jobID)
+// PublishJobUpdated sends job.updated to the booker of each job in jobIDs, and to every performer who
+// has an application or a thread on it.
+func PublishJobUpdated(ctx context.Context, tx *postgres.Tx, jobIDs ...uuid.UUID) error {
+	participants, err := tx.ListJobParticipants(ctx, jobIDs)
 	if err != nil {
-		return fmt.Errorf("list participants of job %s: %w", jobID, err)
+		return fmt.Errorf("list participants of %d jobs: %w", len(jobIDs), err)
 	}
-	return Publish(ctx, tx, convert.Slice(userIDs, func(userID uuid.UUID) Event {
-		return Event{Type: EventJobUpdated, UserID: userID, RefID: jobID}
+	return Publish(ctx, tx, convert.Slice(participants, func(participant db.ListJobParticipantsRow) Event {
+		return Event{Type: EventJobUpdated, UserID: participant.UserID, RefID: participant.JobID}
 	})...)
 }
