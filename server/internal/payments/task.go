@@ -3,6 +3,7 @@ package payments
 import (
 	"context"
 	"fmt"
+	"math"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -25,6 +26,9 @@ type processTask struct {
 }
 
 func (processTask) Kind() string { return "process_payment" }
+
+// InsertOpts lifts River's limit of 25 attempts, after which money would stay held.
+func (processTask) InsertOpts() river.InsertOpts { return river.InsertOpts{MaxAttempts: math.MaxInt16} }
 
 // RegisterWorkers adds the worker that reconciles holds and carries out settlements.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
