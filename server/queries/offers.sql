@@ -15,6 +15,10 @@ SELECT sqlc.embed(offers), sqlc.embed(jobs),
         SELECT FROM offers AS queued WHERE queued.booking_id = offers.booking_id AND queued.status = 'pending'
     ) AS is_queue_pending,
     EXISTS (
+        SELECT FROM offers AS queued WHERE queued.job_id = offers.job_id AND queued.booking_id = offers.booking_id
+        HAVING bool_or(queued.status = 'cancelled') AND NOT bool_or(queued.status IN ('pending', 'accepted'))
+    ) AS is_queue_cancelled,
+    EXISTS (
         SELECT FROM job_performers
         WHERE job_performers.job_id = offers.job_id AND job_performers.performer_id = offers.performer_id
             AND job_performers.has_overlapping_booking

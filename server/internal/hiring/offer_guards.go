@@ -89,10 +89,14 @@ func (o offerState) checkPay() error {
 // checkCancel also accepts an earlier offer of a running offer queue, because the queue may advance
 // while the booker's request is in transit.
 func (o offerState) checkCancel() error {
-	if o.IsQueuePending && o.Offer.Status != db.OfferStatusPending {
+	switch {
+	case o.IsQueueCancelled:
+		return errRepeated
+	case o.IsQueuePending && o.Offer.Status != db.OfferStatusPending:
 		return nil
+	default:
+		return o.checkTransition(db.OfferStatusCancelled)
 	}
-	return o.checkTransition(db.OfferStatusCancelled)
 }
 
 func (o offerState) checkAccept() error {
