@@ -1,0 +1,1 @@
+DROP INDEX jobs_booked_start_idx;
