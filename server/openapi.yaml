@@ -3179,7 +3179,9 @@ components:
         jobId: { type: string, format: uuid }
         bookerId: { type: string, format: uuid }
         performerId: { type: string, format: uuid }
-        job: { $ref: '#/components/schemas/JobSummary' }
+        job:
+          allOf: [{ $ref: '#/components/schemas/JobSummary' }]
+          description: When a block hides the job from the caller, `title` is the act's name and `venueSnapshot` has only `town` set.
         peer:
           allOf: [{ $ref: '#/components/schemas/UserSummary' }]
           description: The other member.

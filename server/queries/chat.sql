@@ -26,7 +26,15 @@ LIMIT @row_limit;
 SELECT threads.id, threads.performer_id, thread_members.peer_id, thread_members.unread_count, sqlc.embed(jobs),
     applications.status AS application_status, offers.id AS offer_id, bookings.id AS booking_id,
     coalesce(bookings.fee_minor, offers.fee_minor, jobs.fee_minor)::bigint AS agreed_fee_minor,
-    is_thread_read_only(threads.booker_id, threads.performer_id)::boolean AS read_only
+    is_thread_read_only(threads.booker_id, threads.performer_id)::boolean AS read_only,
+    (thread_members.user_id = threads.performer_id
+        AND EXISTS (
+            SELECT FROM block_pairs
+            WHERE block_pairs.user_id = threads.performer_id AND block_pairs.other_user_id = threads.booker_id
+        )
+        AND NOT EXISTS (
+            SELECT FROM bookings AS own WHERE own.job_id = jobs.id AND own.performer_id = threads.performer_id
+        ))::boolean AS is_job_hidden
 FROM thread_members
 JOIN threads ON threads.id = thread_members.thread_id
 JOIN jobs ON jobs.id = threads.job_id

@@ -18,14 +18,16 @@ SELECT EXISTS (
 -- name: ListJobCandidates :many
 -- Returns up to row_limit candidates of each job. Performers are ranked first, so that the costly
 -- eligibility check stops when the page is full. OFFSET 0 keeps the planner to that order.
-SELECT jobs.id AS job_id, page.performer_id, page.source_rank, page.rating_sum,
+-- rating_score is the average rating in hundredths of a star.
+SELECT jobs.id AS job_id, page.performer_id, page.source_rank, page.rating_score,
     page.is_suggested, page.is_favorite, page.on_standby, offers.status AS latest_offer_status
 FROM jobs
 CROSS JOIN LATERAL (
-    SELECT ranked.performer_id, ranked.source_rank, ranked.rating_sum, ranked.is_suggested, ranked.is_favorite,
+    SELECT ranked.performer_id, ranked.source_rank, ranked.rating_score, ranked.is_suggested, ranked.is_favorite,
         ranked.on_standby
     FROM (
-        SELECT users.id AS performer_id, users.rating_sum,
+        SELECT users.id AS performer_id,
+            (100 * users.rating_sum / greatest(users.rating_count, 1))::integer AS rating_score,
             min(array_position(ARRAY['suggestion', 'favorite', 'standby'], sources.source))::integer AS source_rank,
             bool_or(sources.source = 'suggestion') AS is_suggested,
             bool_or(sources.source = 'favorite') AS is_favorite,
@@ -34,12 +36,12 @@ CROSS JOIN LATERAL (
         JOIN users ON users.id = sources.performer_id
         WHERE sources.job_id = jobs.id AND sources.valid_from <= @now AND sources.valid_until > @now
         GROUP BY users.id
-        ORDER BY source_rank, users.rating_sum DESC, users.id
+        ORDER BY source_rank, rating_score DESC, users.id
         OFFSET 0
     ) AS ranked
-    -- The two rating_sum values change sides because that column descends.
-    WHERE (ranked.source_rank, @after_rating_sum::integer, ranked.performer_id)
-        > (@after_source_rank::integer, ranked.rating_sum, @after_id::uuid)
+    -- The two rating_score values change sides because that column descends.
+    WHERE (ranked.source_rank, @after_rating_score::integer, ranked.performer_id)
+        > (@after_source_rank::integer, ranked.rating_score, @after_id::uuid)
         AND EXISTS (
             SELECT FROM job_eligible_performers AS eligible
             WHERE eligible.job_id = jobs.id AND eligible.performer_id = ranked.performer_id
@@ -48,7 +50,7 @@ CROSS JOIN LATERAL (
                 AND (eligible.has_matching_act OR ranked.is_suggested)
             OFFSET 0
         )
-    ORDER BY ranked.source_rank, ranked.rating_sum DESC, ranked.performer_id
+    ORDER BY ranked.source_rank, ranked.rating_score DESC, ranked.performer_id
     LIMIT @row_limit
 ) AS page
 LEFT JOIN offers ON offers.id = (
@@ -59,7 +61,7 @@ LEFT JOIN offers ON offers.id = (
 )
 -- The subquery hides the array's length from the planner, which then reuses one cached plan.
 WHERE jobs.id = ANY((SELECT @job_ids::uuid[])::uuid[])
-ORDER BY page.source_rank, page.rating_sum DESC, page.performer_id;
+ORDER BY page.source_rank, page.rating_score DESC, page.performer_id;
 
 -- name: CreateJobAlerts :many
 -- Returns the performers who had not been alerted since the job was last opened.

@@ -92,3 +92,12 @@ SELECT sessions.user_id, push_tokens.token, push_tokens.platform
 FROM sessions
 JOIN push_tokens ON push_tokens.session_id = sessions.id
 WHERE sessions.user_id = ANY(@user_ids::uuid[]);
+
+-- name: DeleteHiddenJobNotifications :exec
+-- Deletes what each of the users was told about the other's jobs, unless they were booked for the job.
+DELETE FROM notifications USING jobs
+WHERE jobs.id = notifications.job_id AND notifications.user_id <> jobs.booker_id
+    AND notifications.user_id = ANY(@user_ids::uuid[]) AND jobs.booker_id = ANY(@user_ids::uuid[])
+    AND NOT EXISTS (
+        SELECT FROM bookings WHERE bookings.job_id = jobs.id AND bookings.performer_id = notifications.user_id
+    );

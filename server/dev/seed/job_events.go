@@ -81,7 +81,7 @@ func (s *jobScript) waitUntil(resumeTime time.Time) *jobScript {
 func (s *jobScript) changeStartTime(startTime string) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
 		s.request.Version, s.request.StartTime = &job.Version, startTime
-		return getError(s.Jobs.UpdateJob(ctx, s.booker.id, job.ID, s.request))
+		return getError(s.Hiring.UpdateJob(ctx, s.booker.id, job.ID, s.request))
 	})
 }
 
@@ -185,7 +185,7 @@ func (s *jobScript) openDispute(reason api.DisputeReason, description string) *j
 
 func (s *jobScript) rateBooking(rater *user, stars int32) *jobScript {
 	return s.addStep(func(ctx context.Context, job api.Job) error {
-		return getError(s.Ratings.CreateRating(ctx, rater.id, *job.BookingID, api.RatingRequest{
+		return getError(s.Hiring.CreateRating(ctx, rater.id, *job.BookingID, api.RatingRequest{
 			ID:    uuid.New(),
 			Stars: stars,
 		}))

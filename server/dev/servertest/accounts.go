@@ -38,6 +38,15 @@ func (s *Server) SuspendUser(userID uuid.UUID) {
 	)
 }
 
+// ReinstateUser ends the suspension of userID, as the operator's tool does.
+func (s *Server) ReinstateUser(userID uuid.UUID) {
+	ctx := s.T.Context()
+	require.NoError(
+		s.T,
+		s.Database.RunTx(ctx, func(tx *postgres.Tx) error { return accounts.ReinstateUser(ctx, tx, userID) }),
+	)
+}
+
 // NewReportRequest returns a valid report of the profile of userID.
 func NewReportRequest(userID uuid.UUID) api.ReportRequest {
 	return api.ReportRequest{ID: uuid.New(), UserID: userID, Reason: api.ReportReasonSpam}

@@ -11,6 +11,7 @@ import (
 	"understudy/server/internal/db"
 	"understudy/server/internal/hiring"
 	"understudy/server/internal/moderation"
+	"understudy/server/internal/notifications"
 	"understudy/server/internal/postgres"
 )
 
@@ -20,7 +21,10 @@ func (s *Service) BlockUser(ctx context.Context, blockerID, blockedID uuid.UUID)
 		if err := moderation.CreateBlock(ctx, tx, blockerID, blockedID); err != nil {
 			return err
 		}
-		return hiring.ApplyBlock(ctx, tx, blockerID, blockedID)
+		if err := hiring.ApplyBlock(ctx, tx, blockerID, blockedID); err != nil {
+			return err
+		}
+		return notifications.ApplyBlock(ctx, tx, blockerID, blockedID)
 	})
 }
 

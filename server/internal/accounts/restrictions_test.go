@@ -70,6 +70,7 @@ func TestSuspensionEndsStandby(t *testing.T) {
 	require.Len(t, booker.ListCandidates(job.ID), 1)
 
 	server.SuspendUser(performer.ID)
+	server.ReinstateUser(performer.ID)
 
 	require.Empty(t, booker.ListCandidates(job.ID))
 }

@@ -60,7 +60,7 @@ type RateLimits struct {
 	ReportsPerHour          int `env:"RATE_LIMIT_REPORTS_PER_HOUR" envDefault:"20" validate:"min=1"`
 }
 
-// Load parses environment. Its error names every variable that is missing or invalid.
+// Load parses environment. Its error names the variables that failed the first failing check.
 func Load(environment map[string]string) (Config, error) {
 	cfg, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {

@@ -5,7 +5,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/postgres"
 )
@@ -39,8 +38,4 @@ func recordBookerDecline(ctx context.Context, tx *postgres.Tx, jobID, performerI
 		DeclineReason: new(db.DeclineReasonBookerDeclined),
 		CreatedAt:     tx.Now,
 	})
-}
-
-func isDeclinedByBooker(application db.Application) bool {
-	return convert.ValueOrZero(application.DeclineReason) == db.DeclineReasonBookerDeclined
 }

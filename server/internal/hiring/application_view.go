@@ -12,6 +12,7 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
+	"understudy/server/internal/matching"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/profiles"
 )
@@ -22,7 +23,7 @@ func (s *Service) ListApplications(
 	bookerID, jobID uuid.UUID,
 	params api.ListApplicationsParams,
 ) (api.ApplicationPage, error) {
-	job, err := getOwnJob(ctx, s.database.Queries, bookerID, jobID)
+	job, err := matching.GetOwnJob(ctx, s.database.Queries, bookerID, jobID)
 	if err != nil {
 		return api.ApplicationPage{}, err
 	}

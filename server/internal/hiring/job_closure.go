@@ -12,6 +12,7 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
+	"understudy/server/internal/matching"
 	"understudy/server/internal/notifications"
 	"understudy/server/internal/payments"
 	"understudy/server/internal/postgres"
@@ -59,7 +60,7 @@ func (s *Service) CancelJob(
 ) (api.Job, error) {
 	expectedSettlement := db.SettlementType(convert.ValueOrZero(request.ExpectedSettlement))
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := getOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
+		if _, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
 			return err
 		}
 		return runJobCommand(ctx, tx, jobID, func(job db.Job) error {

@@ -31,7 +31,7 @@ func (s *Service) CreateOffer(
 ) (api.Offer, error) {
 	recipientIDs := append([]uuid.UUID{request.PerformerID}, convert.ValueOrZero(request.QueuedPerformerIds)...)
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := getOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
+		if _, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
 			return err
 		}
 		if _, err := lockParties(ctx, tx, bookerID, recipientIDs...); err != nil {

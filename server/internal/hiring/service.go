@@ -65,18 +65,6 @@ func lockParties(ctx context.Context, tx *postgres.Tx, callerID uuid.UUID, other
 	return profiles.LockActiveUser(ctx, tx, callerID)
 }
 
-// getOwnJob returns a job to its booker, and 404 to anyone else.
-func getOwnJob(ctx context.Context, queries *db.Queries, bookerID, jobID uuid.UUID) (db.Job, error) {
-	job, err := queries.GetJob(ctx, jobID)
-	if err != nil {
-		return db.Job{}, postgres.MapNotFound(err)
-	}
-	if job.BookerID != bookerID {
-		return db.Job{}, apperror.ErrNotFound
-	}
-	return job, nil
-}
-
 // listAllowedActions returns the actions that checkAction accepts.
 func listAllowedActions[Action any](checkAction func(Action) error, actions ...Action) []Action {
 	allowedActions := []Action{}

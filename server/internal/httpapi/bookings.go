@@ -83,6 +83,6 @@ func (h *handler) CreateRating(
 	ctx context.Context,
 	request api.CreateRatingRequestObject,
 ) (api.CreateRatingResponseObject, error) {
-	rating, err := h.Ratings.CreateRating(ctx, getUserID(ctx), request.ID, *request.Body)
+	rating, err := h.Hiring.CreateRating(ctx, getUserID(ctx), request.ID, *request.Body)
 	return api.CreateRating201JSONResponse(rating), err
 }

@@ -24,7 +24,6 @@ import (
 	"understudy/server/internal/plans"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/profiles"
-	"understudy/server/internal/ratings"
 	"understudy/server/internal/realtime"
 	"understudy/server/internal/schedule"
 	"understudy/server/internal/venues"
@@ -45,7 +44,6 @@ type Services struct {
 	Photos        *photos.Service
 	Plans         *plans.Service
 	Profiles      *profiles.Service
-	Ratings       *ratings.Service
 	Schedule      *schedule.Service
 	Venues        *venues.Service
 }

@@ -31,6 +31,6 @@ func (h *handler) UpdateJob(
 	ctx context.Context,
 	request api.UpdateJobRequestObject,
 ) (api.UpdateJobResponseObject, error) {
-	job, err := h.Jobs.UpdateJob(ctx, getUserID(ctx), request.ID, *request.Body)
+	job, err := h.Hiring.UpdateJob(ctx, getUserID(ctx), request.ID, *request.Body)
 	return api.UpdateJob200JSONResponse(job), err
 }

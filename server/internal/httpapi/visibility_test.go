@@ -38,7 +38,6 @@ func TestEachValueIsVisibleOnlyToItsAudience(t *testing.T) {
 		request.Dob, request.HomeLat, request.HomeLng = servertest.ParseDate("1971-11-23"), 53.87, -1.61
 	})
 	performer, applicant, blockedUser := server.SignUp(), server.SignUp(), server.SignUp()
-	booker.BlockUser(blockedUser.ID)
 	booker.SetPhone("+447400111111")
 	performer.SetPhone("+447400222222")
 	performer.UpdateMe(api.UpdateUserRequest{SharePhone: new(true)})
@@ -51,8 +50,10 @@ func TestEachValueIsVisibleOnlyToItsAudience(t *testing.T) {
 	request.ID = uuid.New()
 	openJob := booker.PostJob(request)
 	application := applicant.Apply(bookedJob.ID)
+	blockedUser.Apply(bookedJob.ID)
 	booking := booker.BookPerformer(bookedJob.ID, performer)
 	offer := booker.SendPaidOffer(openJob.ID, applicant)
+	booker.BlockUser(blockedUser.ID)
 	booker.SendMessage(booking.ThreadID, "Ask for the stage manager")
 
 	ids := []uuid.UUID{
@@ -61,11 +62,11 @@ func TestEachValueIsVisibleOnlyToItsAudience(t *testing.T) {
 	}
 	viewers := map[string]*servertest.User{
 		"booker": booker, "performer": performer, "applicant": applicant,
-		"stranger": server.SignUp(), "blocked": blockedUser, "anonymous": server.Anonymous,
+		"unrelated": server.SignUp(), "blocked": blockedUser, "anonymous": server.Anonymous,
 	}
 	audienceByValue := map[string][]string{
-		request.Venue.Name:          {"booker", "performer", "applicant", "stranger"},
-		*request.Notes:              {"booker", "performer", "applicant", "stranger"},
+		request.Venue.Name:          {"booker", "performer", "applicant", "unrelated"},
+		*request.Notes:              {"booker", "performer", "applicant", "unrelated"},
 		request.Venue.Address:       {"booker", "performer"},
 		*request.Venue.AccessNotes:  {"booker", "performer"},
 		"Ask for the stage manager": {"booker", "performer"},

@@ -62,6 +62,11 @@ func IsActiveApplication(application db.Application) bool {
 	return application.Status == db.ApplicationStatusApplied || application.Status == db.ApplicationStatusOffered
 }
 
+// IsDeclinedByBooker reports whether the booker declined application, which is final.
+func IsDeclinedByBooker(application db.Application) bool {
+	return convert.ValueOrZero(application.DeclineReason) == db.DeclineReasonBookerDeclined
+}
+
 // CheckCanApply returns the reason why performerID cannot apply for job, or nil. application is the
 // performer's existing one, if any. Blocks and plan limits are checked separately.
 func CheckCanApply(job db.Job, application *db.Application, performerID uuid.UUID, now time.Time) error {
@@ -72,7 +77,7 @@ func CheckCanApply(job db.Job, application *db.Application, performerID uuid.UUI
 		return ErrJobClosed
 	case application != nil && IsActiveApplication(*application):
 		return errAlreadyApplied
-	case application != nil && convert.ValueOrZero(application.DeclineReason) == db.DeclineReasonBookerDeclined:
+	case application != nil && IsDeclinedByBooker(*application):
 		return errApplicationDeclined
 	case !AcceptsApplications(job, now):
 		return errApplicationsClosed

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"understudy/server/internal/api"
-	"understudy/server/internal/apperror"
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
@@ -23,7 +22,7 @@ type Candidate = db.ListJobCandidatesRow
 // The zero value precedes every candidate.
 type candidateKey struct {
 	SourceRank  int32     `json:"sourceRank"`
-	RatingSum   int32     `json:"ratingSum"`
+	RatingScore   int32     `json:"ratingScore"`
 	PerformerID uuid.UUID `json:"performerId"`
 }
 
@@ -38,12 +37,9 @@ func (s *Service) ListCandidates(
 	if err != nil {
 		return api.CandidatePage{}, err
 	}
-	job, err := s.database.GetJob(ctx, jobID)
+	job, err := GetOwnJob(ctx, s.database.Queries, bookerID, jobID)
 	if err != nil {
-		return api.CandidatePage{}, postgres.MapNotFound(err)
-	}
-	if job.BookerID != bookerID {
-		return api.CandidatePage{}, apperror.ErrNotFound
+		return api.CandidatePage{}, err
 	}
 	if !jobmodel.IsListed(job, now) {
 		return api.CandidatePage{Items: []api.Candidate{}}, nil
@@ -51,7 +47,7 @@ func (s *Service) ListCandidates(
 
 	candidates, err := s.database.ListJobCandidates(ctx, db.ListJobCandidatesParams{
 		JobIDs: []uuid.UUID{jobID}, Now: now, RowLimit: page.RowLimit(),
-		AfterSourceRank: page.After.SourceRank, AfterRatingSum: page.After.RatingSum, AfterID: page.After.PerformerID,
+		AfterSourceRank: page.After.SourceRank, AfterRatingScore: page.After.RatingScore, AfterID: page.After.PerformerID,
 	})
 	if err != nil {
 		return api.CandidatePage{}, fmt.Errorf("list candidates of job %s: %w", jobID, err)
@@ -102,7 +98,7 @@ func LoadCandidates(
 func getKey(candidate Candidate) candidateKey {
 	return candidateKey{
 		SourceRank:  candidate.SourceRank,
-		RatingSum:   candidate.RatingSum,
+		RatingScore:   candidate.RatingScore,
 		PerformerID: candidate.PerformerID,
 	}
 }

@@ -122,15 +122,3 @@ func publishNotifications(
 func MarkThreadRead(ctx context.Context, tx *postgres.Tx, userID, threadID uuid.UUID) error {
 	return tx.MarkThreadNotificationRead(ctx, db.MarkThreadNotificationReadParams{UserID: userID, ThreadID: threadID})
 }
-
-// EraseUserData deletes the feed of userID. It also deletes other users' notifications of userID's
-// messages and job edits, since an edit stores venue names.
-func EraseUserData(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	if err := tx.DeleteUserNotifications(ctx, userID); err != nil {
-		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
-	}
-	if err := tx.DeleteBookerJobChangeNotifications(ctx, userID); err != nil {
-		return fmt.Errorf("delete job_changed notifications of booker %s: %w", userID, err)
-	}
-	return tx.DeletePeerMessageNotifications(ctx, userID)
-}

@@ -23,7 +23,6 @@ import (
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/profiles"
 	"understudy/server/internal/ratelimit"
-	"understudy/server/internal/ratings"
 	"understudy/server/internal/realtime"
 	"understudy/server/internal/schedule"
 	"understudy/server/internal/venues"
@@ -51,7 +50,6 @@ func newServices(cfg config.Config, database *postgres.Database, deps Dependenci
 		Photos:        photos.NewService(database, photoStore),
 		Plans:         plans.NewService(database, deps.ReceiptVerifier),
 		Profiles:      profiles.NewService(database, cfg.PublicURL),
-		Ratings:       ratings.NewService(database),
 		Schedule:      schedule.NewService(database),
 		Venues:        venues.NewService(database),
 	}, nil

@@ -72,8 +72,9 @@ func TestPageOfUnknownJobIsNotFound(t *testing.T) {
 }
 
 func TestPageOfTruncatedLinkIsNotFound(t *testing.T) {
-	_, markup := openLink(servertest.New(t), "/share/jobs/"+uuid.NewString()[:20])
+	status, markup := openLink(servertest.New(t), "/share/jobs/"+uuid.NewString()[:20])
 
+	require.Equal(t, http.StatusNotFound, status)
 	require.Contains(t, markup, "This link leads nowhere")
 }
 
