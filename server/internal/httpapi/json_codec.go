@@ -1,6 +1,9 @@
 package httpapi
 
 import (
+	stdjson "encoding/json"
+	"io"
+
 	"github.com/goccy/go-json"
 	"github.com/oapi-codegen/runtime"
 )
@@ -13,6 +16,15 @@ type jsonCodec struct {
 
 func (jsonCodec) Marshal(value any) ([]byte, error) {
 	return json.Marshal(value)
+}
+
+// MarshalWrite saves a copy of each response. With UnmarshalRead it implements runtime.StreamingJSONCodec.
+func (jsonCodec) MarshalWrite(w io.Writer, value any) error {
+	return json.NewEncoder(w).Encode(value)
+}
+
+func (jsonCodec) UnmarshalRead(r io.Reader, value any) error {
+	return stdjson.NewDecoder(r).Decode(value)
 }
 
 // The codec is process-wide and must be set before any request.

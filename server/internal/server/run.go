@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -22,6 +23,10 @@ const (
 	maxHeaderBytes    = 32 << 10
 	shutdownTimeout   = 20 * time.Second
 
+	// The live heap is so small that the garbage collector would run many times a second under load.
+	// A ballast raises its target by a constant. A higher GOGC would multiply the sockets' memory instead.
+	heapBallastBytes = 64 << 20
+
 	maxConcurrentTasks = 10
 	taskTimeout        = time.Minute
 
@@ -34,6 +39,7 @@ const (
 // Run serves requests, tasks and sweeps until ctx is cancelled or one of them fails. It then gives
 // running requests and tasks shutdownTimeout to finish, and closes the sockets.
 func (s *Server) Run(ctx context.Context) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	if err := s.Services.Hub.Start(ctx); err != nil {
 		return fmt.Errorf("start realtime hub: %w", err)
 	}
