@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { showToast } from '@/components/ui';
 import { createId } from '@/lib/createId';
@@ -60,6 +60,11 @@ async function copyText(message: string): Promise<void> {
 export function createBrowserAdapters(): DeviceAdapters {
   // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // react-native-web always reports a screen reader, and returns no subscription for that event.
+  Object.assign(AccessibilityInfo, {
+    isScreenReaderEnabled: async () => false,
+    addEventListener: () => ({ remove: () => undefined }),
+  });
   // A multiline input grows with its text on a phone.
   document.head.insertAdjacentHTML(
     'beforeend',
@@ -71,6 +76,11 @@ export function createBrowserAdapters(): DeviceAdapters {
     DateTimePicker: BrowserDateTimePicker,
     deviceCalendar,
     pushService,
+    photoStore: {
+      savePhoto: () => undefined,
+      getPhotoUri: ({ uri }) => uri,
+      deletePhoto: () => undefined,
+    },
     shareFile: downloadFile,
     shareText: copyText,
     openSettings: async () =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
+import type { LocalPhoto } from '@/lib/device/types';
 
 import { onSessionEnd } from './sessionStore';
 

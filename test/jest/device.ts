@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DateTimePicker } from '@/lib/device/DateTimePicker';
+import { photoStore } from '@/lib/device/photoStore';
 import type { CalendarEvent, DeviceAdapters, PushPermission } from '@/lib/device/types';
 import type { PushData } from '@/types/api';
 
@@ -30,6 +31,7 @@ export function createTestDevice() {
 
   const adapters = {
     DateTimePicker,
+    photoStore,
     tokenStore: {
       getToken: async () => device.token,
       setToken: async (token) => void (device.token = token),

@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
 import { setCurrentUser } from '@/hooks/useCurrentUser';
+import type { LocalPhoto } from '@/lib/device/types';
 import { t } from '@/lib/i18n';
 import { updateCurrentUser } from '@/services/account';
 import { uploadPhoto } from '@/services/photos';

@@ -7,14 +7,7 @@ import {
 } from 'expo-image-picker';
 
 import { createId } from '@/lib/createId';
-
-export interface LocalPhoto {
-  /** The id to upload under, fixed when picked so that a retry stores one photo. */
-  id: string;
-  uri: string;
-  width: number;
-  height: number;
-}
+import type { LocalPhoto } from '@/lib/device/types';
 
 export type PhotoSource = 'camera' | 'library';
 

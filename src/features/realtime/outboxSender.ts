@@ -1,4 +1,4 @@
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
+import type { LocalPhoto, PhotoStore } from '@/lib/device/types';
 import { ApiError } from '@/lib/errors';
 import { uploadPhoto } from '@/services/photos';
 import type { Socket } from '@/services/socket';
@@ -10,7 +10,11 @@ const RESEND_INTERVAL_MS = 5000;
  * Sends the queued messages of `senderId` one at a time, which preserves their order. A message is
  * sent again until it is acknowledged or has failed. Returns the function that stops the sender.
  */
-export function startOutboxSender(socket: Socket, senderId: string): () => void {
+export function startOutboxSender(
+  socket: Socket,
+  senderId: string,
+  photoStore: PhotoStore,
+): () => void {
   const uploadedPhotoIds = new Set<string>();
   let isStopped = false;
   let resendTimer: ReturnType<typeof setTimeout> | undefined;
@@ -22,7 +26,7 @@ export function startOutboxSender(socket: Socket, senderId: string): () => void 
   async function uploadMessagePhoto(messageId: string, photo: LocalPhoto): Promise<boolean> {
     if (uploadedPhotoIds.has(photo.id)) return true;
     try {
-      await uploadPhoto(photo.id, photo.uri, (uploadProgress) => {
+      await uploadPhoto(photo.id, photoStore.getPhotoUri(photo), (uploadProgress) => {
         if (isSending(messageId)) useOutboxStore.setState({ uploadProgress });
       });
       uploadedPhotoIds.add(photo.id);

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 
 import { deviceCalendar } from './calendar';
 import { DateTimePicker } from './DateTimePicker';
+import { photoStore } from './photoStore';
 import { pushService } from './push';
 import { shareFile, shareText } from './sharing';
 import { tokenStore } from './tokenStore';
@@ -12,6 +13,7 @@ export const deviceAdapters: DeviceAdapters = {
   DateTimePicker,
   deviceCalendar,
   pushService,
+  photoStore,
   shareFile,
   shareText,
   openSettings,

@@ -50,6 +50,22 @@ export interface PushService {
   unregister: () => Promise<void>;
 }
 
+export interface LocalPhoto {
+  /** The id to upload under, fixed when picked so that a retry stores one photo. */
+  id: string;
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Keeps the photos of drafts and queued messages, since the system may purge a picked photo's file. */
+export interface PhotoStore {
+  savePhoto: (photo: LocalPhoto) => void;
+  /** Returns the URI of the saved file, or `photo.uri` if there is none. */
+  getPhotoUri: (photo: LocalPhoto) => string;
+  deletePhoto: (photoId: string) => void;
+}
+
 export interface TextFile {
   name: string;
   mimeType: string;
@@ -62,6 +78,7 @@ export interface DeviceAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   deviceCalendar: DeviceCalendar;
   pushService: PushService;
+  photoStore: PhotoStore;
   shareFile: (file: TextFile) => Promise<void>;
   shareText: (message: string) => Promise<void>;
   openSettings: () => Promise<void>;

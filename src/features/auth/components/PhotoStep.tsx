@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { Column, Text } from '@/components/ui';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
 import { AvatarPicker } from '@/features/profile/components/AvatarPicker';
+import type { LocalPhoto } from '@/lib/device/types';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 

@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { showToast } from '@/components/ui';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import type { LocalPhoto } from '@/lib/device/types';
 import { ApiError } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { t } from '@/lib/i18n';

@@ -9,6 +9,7 @@ import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useDependencies } from '@/lib/dependencies';
 import { EMPTY_DRAFT, updateDraft, useDraftStore } from '@/stores/draftStore';
 import { enqueueMessage } from '@/stores/outboxStore';
 import { longTextSchema } from '@/utils/schemas';
@@ -23,6 +24,7 @@ interface ComposerProps {
 /** The only subscriber to the draft on its screen, so typing renders no message. */
 export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation();
+  const { photoStore } = useDependencies();
   const senderId = useCurrentUser().id;
   const photoSheet = useDisclosure();
   const { text, photo } = useDraftStore((state) => state.drafts[threadId] ?? EMPTY_DRAFT);
@@ -71,7 +73,10 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
       <PhotoSourceSheet
         isOpen={photoSheet.isOpen}
         onClose={photoSheet.close}
-        onPick={(pickedPhoto) => updateDraft(threadId, { photo: pickedPhoto })}
+        onPick={(pickedPhoto) => {
+          photoStore.savePhoto(pickedPhoto);
+          updateDraft(threadId, { photo: pickedPhoto });
+        }}
       />
     </Column>
   );

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, Row, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
+import { useDependencies } from '@/lib/dependencies';
+import type { LocalPhoto } from '@/lib/device/types';
 
 interface DraftPhotoProps {
   photo: LocalPhoto;
@@ -15,11 +16,17 @@ interface DraftPhotoProps {
 
 export function DraftPhoto({ photo, onRemove }: DraftPhotoProps): ReactElement {
   const { t } = useTranslation();
+  const { photoStore } = useDependencies();
 
   return (
     <Card style={styles.card}>
       <Row>
-        <Image source={photo.uri} accessibilityLabel={t('chat.photo')} style={styles.thumbnail} />
+        <Image
+          accessible
+          source={photoStore.getPhotoUri(photo)}
+          accessibilityLabel={t('chat.photo')}
+          style={styles.thumbnail}
+        />
         <Text variant="caption" flex>
           {t('chat.photoAttached')}
         </Text>

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Icon, ProgressBar, Row, Text } from '@/components/ui';
+import { useDependencies } from '@/lib/dependencies';
 import {
   getOutboxStatus,
   removeMessage,
@@ -27,6 +28,7 @@ function UploadProgressBar(): ReactElement {
 
 export function OutboxBubble({ message }: { message: OutboxMessage }): ReactElement {
   const { t } = useTranslation();
+  const { photoStore } = useDependencies();
   const { id, text, photo, errorCode } = message;
   const status = useOutboxStore((state) => getOutboxStatus(state, message));
   const statusColor = errorCode ? 'danger' : 'accentText';
@@ -40,7 +42,8 @@ export function OutboxBubble({ message }: { message: OutboxMessage }): ReactElem
           photo && (
             <>
               <Image
-                source={photo.uri}
+                accessible
+                source={photoStore.getPhotoUri(photo)}
                 accessibilityLabel={t('chat.photo')}
                 style={getThumbnailStyle(photo.width, photo.height)}
               />

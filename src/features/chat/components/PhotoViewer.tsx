@@ -29,7 +29,11 @@ export function PhotoViewer({ path, onClose }: PhotoViewerProps): ReactElement {
       onRequestClose={onClose}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.backdrop}
+      >
         {hasLoadError ? (
           <EmptyState
             icon={ImageOff}
@@ -42,6 +46,7 @@ export function PhotoViewer({ path, onClose }: PhotoViewerProps): ReactElement {
           <ZoomableView>
             <RemoteImage
               path={path}
+              accessible
               accessibilityLabel={t('chat.fullScreenPhoto')}
               contentFit="contain"
               allowDownscaling={false}

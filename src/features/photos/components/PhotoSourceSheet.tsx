@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, showToast, type SheetAction, type SheetControlProps } from '@/components/ui';
 import { useDependencies } from '@/lib/dependencies';
+import type { LocalPhoto } from '@/lib/device/types';
 
-import { pickPhoto, type LocalPhoto, type PhotoSource } from '../pickPhoto';
+import { pickPhoto, type PhotoSource } from '../pickPhoto';
 
 interface PhotoSourceSheetProps extends SheetControlProps {
   onPick: (photo: LocalPhoto) => void;

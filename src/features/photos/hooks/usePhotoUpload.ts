@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
+import type { LocalPhoto } from '@/lib/device/types';
 import { uploadPhoto } from '@/services/photos';
 import type { Photo } from '@/types/api';
-
-import type { LocalPhoto } from '../pickPhoto';
 
 type PhotoUpload = ApiMutation<Photo, LocalPhoto> & {
   /** A fraction from 0 to 1. */

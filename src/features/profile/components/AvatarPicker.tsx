@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Pressable, Text, type AvatarUser } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import type { LocalPhoto } from '@/lib/device/types';
 
 interface AvatarPickerProps {
   user: AvatarUser;

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { queryKeys } from '@/constants/queryKeys';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDependencies } from '@/lib/dependencies';
 import { invalidateQueries } from '@/lib/queryClient';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -13,6 +14,7 @@ import { startOutboxSender } from '../outboxSender';
 export function useRealtime(): void {
   const token = useSessionStore((state) => state.token);
   const userId = useCurrentUser().id;
+  const { photoStore } = useDependencies();
 
   useEffect(() => {
     if (!token) return;
@@ -21,7 +23,7 @@ export function useRealtime(): void {
       onFrame: applyFrame,
       onConnect(socket) {
         invalidateRealtimeQueries();
-        return startOutboxSender(socket, userId);
+        return startOutboxSender(socket, userId, photoStore);
       },
       // An HTTP request finds the cause: a 401 signs the user out, and no response means offline.
       onConnectFailure: () => void invalidateQueries(queryKeys.currentUser),
@@ -30,5 +32,5 @@ export function useRealtime(): void {
       stopConnection();
       cancelPendingInvalidations();
     };
-  }, [token, userId]);
+  }, [token, userId, photoStore]);
 }
