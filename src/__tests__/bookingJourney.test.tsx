@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { setServerTime } from '@test/fixtures';
 import {
   fillField,
@@ -48,7 +49,7 @@ async function signIn({ email }) {
 }
 
 async function leaveScreenAndSignOut() {
-  while (!screen.queryByRole('tab', { name: 'Profile' })) await pressButton(/^(Back|Close)$/);
+  while (!screen.queryByRole(TAB_ROLE, { name: 'Profile' })) await pressButton(/^(Back|Close)$/);
   await selectTab('Profile');
   await pressButton('Sign out');
   await pressButton('Yes, sign out');

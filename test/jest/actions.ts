@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 /** Waits until the button named `name` is enabled, and presses it. */
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -18,5 +19,5 @@ export async function selectOption(name: string | RegExp) {
 }
 
 export async function selectTab(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 }

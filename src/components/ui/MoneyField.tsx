@@ -11,10 +11,11 @@ export interface MoneyFieldProps extends TextFieldProps {
 /** Holds the amount as typed. `parseMoney` converts it to minor units. */
 export function MoneyField({ currency, ...textFieldProps }: MoneyFieldProps): ReactElement {
   const symbol = getCurrencySymbol(currency);
+  const isSymbolShown = symbol === currency || textFieldProps.value?.includes(symbol);
   return (
     <TextField
       inputMode="decimal"
-      prefix={symbol === currency ? undefined : symbol}
+      prefix={isSymbolShown ? undefined : symbol}
       suffix={currency}
       {...textFieldProps}
     />

@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { addMonths, formatDate, formatMonth } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
+import { addMonths, formatMonth } from '@/utils/dates';
 
 import { CalendarLegend, type LegendEntry } from './CalendarLegend';
 import { Card } from './Card';
@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
 import { Pressable } from './Pressable';
 import { Row } from './Row';
+import { ScreenReaderMonthGrid } from './ScreenReaderMonthGrid';
 import { Text } from './Text';
 
 interface MonthCalendarProps extends MonthGridProps {
@@ -23,37 +24,16 @@ interface MonthCalendarProps extends MonthGridProps {
 
 export function MonthCalendar({
   onMonthChange,
-  onDayPress,
   legend,
   ...gridProps
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { month, minimumDate, markers, selectedDates } = gridProps;
+  const { month, minimumDate, markers } = gridProps;
   const isFirstMonth = minimumDate?.startsWith(month) ?? false;
-  const [pressedDate, setPressedDate] = useState<string>();
-  const announcement = pressedDate && describeDay(pressedDate);
-
-  // The grid's library gives a day no accessible name but its number, and no selected state.
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
-  function describeDay(date: string): string {
-    return joinDetails([
-      formatDate(date),
-      ...legend.map(({ tone, label }) => markers[date]?.includes(tone) && label),
-      t(selectedDates.includes(date) ? 'ui.selected' : 'ui.unselected'),
-    ]);
-  }
-
-  function handleDayPress(date: string): void {
-    setPressedDate(date);
-    onDayPress(date);
-  }
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   function shiftMonth(monthCount: number): void {
     const nextMonth = addMonths(month, monthCount);
-    setPressedDate(undefined);
     onMonthChange(nextMonth);
     AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
   }
@@ -80,7 +60,11 @@ export function MonthCalendar({
           <Icon icon={ChevronRight} color="text" />
         </Pressable>
       </Row>
-      <MonthGrid key={month} {...gridProps} onDayPress={handleDayPress} />
+      {isScreenReaderEnabled ? (
+        <ScreenReaderMonthGrid {...gridProps} legend={legend} />
+      ) : (
+        <MonthGrid key={month} {...gridProps} />
+      )}
       <CalendarLegend entries={legend} month={month} markers={markers} />
     </Card>
   );

@@ -19,13 +19,17 @@ export interface MonthGridProps {
   minimumDate?: string;
 }
 
-const DAY_HEIGHT = 46;
+export const DAY_HEIGHT = 46;
 const WEEKDAYS_HEIGHT = 28;
 
+/** Counts the cells before the first day of `month` in its week. */
+export function countLeadingDays(month: string, firstDayOfWeek: number): number {
+  return (dayjs(`${month}-01`).day() - firstDayOfWeek + 7) % 7;
+}
+
 function countWeeks(month: string, firstDayOfWeek: number): number {
-  const firstDay = dayjs(`${month}-01`);
-  const leadingDayCount = (firstDay.day() - firstDayOfWeek + 7) % 7;
-  return Math.ceil((leadingDayCount + firstDay.daysInMonth()) / 7);
+  const dayCount = dayjs(`${month}-01`).daysInMonth();
+  return Math.ceil((countLeadingDays(month, firstDayOfWeek) + dayCount) / 7);
 }
 
 export function MonthGrid({

@@ -7,6 +7,7 @@ import type { SelectOption } from './Chip';
 import { Pressable } from './Pressable';
 import { Row } from './Row';
 import { sharedStyles } from './sharedStyles';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
@@ -35,7 +36,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}

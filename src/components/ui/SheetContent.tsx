@@ -50,6 +50,8 @@ export function SheetContent({
       <View
         role="dialog"
         accessibilityLabel={title}
+        // A flattened view receives no escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={styles.dialog}
       >

@@ -75,13 +75,15 @@ function Container({ children }: PropsWithChildren): ReactElement {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.65}
-      accessible={false}
-    />
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        accessible={false}
+      />
+    </View>
   );
 }
 

@@ -9,6 +9,7 @@ import type { LabeledAction } from './Button';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 
 export interface TabBarButtonProps extends LabeledAction {
@@ -27,7 +28,7 @@ export function TabBarButton({
   const { t } = useTranslation();
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isActive}
       accessibilityLabel={
         badgeCount > 0 ? t('ui.unreadLabel', { label, count: badgeCount }) : label

@@ -39,7 +39,11 @@ function IosPickerModal({
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <Pressable accessible={false} onPress={onDismiss} style={styles.backdrop} />
-      <Column style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
+      <Column
+        collapsable={false}
+        onAccessibilityEscape={onDismiss}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+      >
         <Row style={styles.toolbar}>
           <Button variant="ghost" label={t('ui.cancel')} onPress={onDismiss} />
           <Text variant="section" role="heading" align="center" flex>

@@ -18,8 +18,6 @@ export const ui = {
   clearField: 'Clear {{label}}',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  selected: 'Selected',
-  unselected: 'Not selected',
   stepProgress: 'Step {{completedCount}} of {{stepCount}}',
   unreadLabel: '{{label}}, {{count}} unread',
   offlineTitle: "You're offline.",

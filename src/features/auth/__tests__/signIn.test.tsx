@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { advanceClock, callApi, createPerformer, getSentCode, waitUntil } from '@test/fixtures';
 import { fillField, pressButton, renderApp } from '@test/jest';
 import { completeSignUp, fillCredentials, fillIdentity } from '@test/jest/signUp';
@@ -12,7 +13,7 @@ describe('by email', () => {
     await fillCredentials('sam.reed@example.com ');
     await pressButton('Sign in');
 
-    expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Profile' })).toBeOnTheScreen();
   });
 
   test('a wrong password is reported in the form', async () => {
@@ -39,7 +40,7 @@ describe('by email', () => {
     await fillField('New password', password);
     await pressButton('Set password and sign in');
 
-    await screen.findByRole('tab', { name: 'Profile' });
+    await screen.findByRole(TAB_ROLE, { name: 'Profile' });
     expect(await callApi(null, 'POST', '/auth/login', { email, password })).toHaveProperty('token');
   });
 });
@@ -91,7 +92,7 @@ describe('by phone', () => {
 
         await fillField('Six-digit code', await getSentCode(phone));
 
-        expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+        expect(await screen.findByRole(TAB_ROLE, { name: 'Profile' })).toBeOnTheScreen();
       },
     );
   });

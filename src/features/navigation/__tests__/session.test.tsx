@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { signOut } from '@/lib/signOut';
 import { startSession } from '@/stores/sessionStore';
 import { callApi, createBooker, createBooking, createPerformer } from '@test/fixtures';
@@ -42,7 +43,7 @@ test('a link opened while signed out resumes after sign-in, above Home', async (
 
   expect(await screen.findByText('No earnings yet')).toBeOnTheScreen();
   await pressButton('Back');
-  expect(await screen.findByRole('tab', { name: 'Find work' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Find work' })).toBeSelected();
 });
 
 test('an unknown link offers the way Home', async () => {
@@ -50,7 +51,7 @@ test('an unknown link offers the way Home', async () => {
 
   await pressButton('Go home');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 describe('on a shared phone', () => {
@@ -76,8 +77,8 @@ describe('on a shared phone', () => {
 
     act(() => startSession(booker));
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
-    expect(screen.queryByRole('tab', { name: 'Earned' })).not.toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Earned' })).not.toBeOnTheScreen();
   });
 });
 
@@ -89,5 +90,5 @@ test('a double tap opens a screen once', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Profile' })).toBeSelected();
 });

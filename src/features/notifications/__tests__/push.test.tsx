@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { queryKeys } from '@/constants/queryKeys';
 import { queryClient } from '@/lib/queryClient';
 import {
@@ -75,7 +76,7 @@ test('a push tapped while the app is closed opens its screen, and Back leads Hom
 
   await screen.findByRole('button', { name: 'Accept offer' });
   await pressButton(/^(Back|Close)$/);
-  expect(await screen.findByRole('tab', { name: 'Find work' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Find work' })).toBeSelected();
 });
 
 test("another account's push opens nothing", async () => {

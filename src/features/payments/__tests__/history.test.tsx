@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { parseLocalDate } from '@/utils/dates';
 import { createBooking, createPerformer } from '@test/fixtures';
 import { pickDateTime, pressButton, renderApp } from '@test/jest';
@@ -12,7 +13,7 @@ test('a booker starts on Spent', async () => {
   expect(
     await screen.findByRole('button', { name: /Harbour Hall · £220 · Held · Pays out/ }),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Spent' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Spent' })).toBeSelected();
 });
 
 test('each currency has its own total', async () => {
@@ -40,7 +41,7 @@ test('a shared receipt names the amount and both parties', async () => {
   );
 });
 
-test("a stranger's receipt is shown as unavailable", async () => {
+test("another user's receipt is shown as unavailable", async () => {
   const { booking } = await createBooking();
 
   await renderApp({ account: await createPerformer(), path: `/payments/${booking.paymentId}` });

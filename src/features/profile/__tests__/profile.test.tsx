@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { callApi, createBooker, createBooking, createPerformer } from '@test/fixtures';
 import {
   fillField,
@@ -17,7 +18,7 @@ describe('the Profile tab', () => {
 
     await selectTab('Booker');
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
     expect(await callApi(account, 'GET', '/me')).toMatchObject({
       roles: expect.arrayContaining(['performer', 'booker']),
     });
@@ -31,7 +32,7 @@ describe('the Profile tab', () => {
     await toggleCheckbox('DJ');
     await pressButton('Add performer role');
 
-    await screen.findByRole('tab', { name: 'Find work' });
+    await screen.findByRole(TAB_ROLE, { name: 'Find work' });
     expect(await callApi(account, 'GET', '/me')).toMatchObject({ actKinds: ['dj'] });
   });
 
@@ -151,7 +152,7 @@ describe('moderation', () => {
     expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
   });
 
-  test('sends a report with its reason and details', async () => {
+  test('confirms a sent report', async () => {
     await openModerationMenu();
     await pressButton('Report Priya');
 

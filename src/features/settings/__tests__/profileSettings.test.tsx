@@ -2,11 +2,13 @@ import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { callApi, createPerformer } from '@test/fixtures';
 import { fillField, pressButton, renderApp, setNetworkCondition, toggleCheckbox } from '@test/jest';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  enableNetworkProviderAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -93,7 +95,7 @@ describe('Edit profile', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Profile' })).toBeOnTheScreen();
   });
 });
 
@@ -135,7 +137,7 @@ describe('Home area', () => {
     await fillField('Town', 'harrogate');
     await pressButton(/^Harrogate, .*GB$/);
     fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 80);
-    fireEvent.press(screen.getByRole('tab', { name: 'Miles' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Miles' }));
 
     await pressButton('Save');
 
