@@ -1,5 +1,6 @@
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
@@ -36,8 +37,14 @@ export function useDeviceLocation(): DeviceLocation {
     setStatus('locating');
     try {
       const permission = await requestForegroundPermissionsAsync();
-      const position = permission.granted ? await getPositionWithTimeout() : null;
-      setStatus(position ? 'idle' : 'denied');
+      if (!permission.granted) {
+        setStatus('denied');
+        return null;
+      }
+      // Android may ask to switch location on, which must not count toward the timeout.
+      await enableNetworkProviderAsync();
+      const position = await getPositionWithTimeout();
+      setStatus('idle');
       return position;
     } catch {
       setStatus('unavailable');

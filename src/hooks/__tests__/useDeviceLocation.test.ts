@@ -1,10 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { getCurrentPositionAsync } from 'expo-location';
+import { enableNetworkProviderAsync, getCurrentPositionAsync } from 'expo-location';
 
 import { useDeviceLocation } from '../useDeviceLocation';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  enableNetworkProviderAsync: jest.fn(),
   requestForegroundPermissionsAsync: async () => ({ granted: true }),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -25,4 +26,17 @@ test.each([
   });
 
   expect(result.current.status).toBe(expected);
+});
+
+test('the prompt to switch location on does not count toward the timeout', async () => {
+  jest.useFakeTimers();
+  jest.mocked(enableNetworkProviderAsync).mockReturnValueOnce(new Promise(() => undefined));
+  const { result } = renderHook(useDeviceLocation);
+
+  await act(async () => {
+    void result.current.requestLocation();
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
+
+  expect(result.current.status).toBe('locating');
 });
