@@ -28,6 +28,15 @@ async function getPendingOfferId(booker: TestAccount, job: Job) {
   return (await callApi<Job>(booker, 'GET', `/jobs/${job.id}`)).offerId;
 }
 
+async function submitOfferAndLoseResponse(booker: TestAccount, job: Job) {
+  setNetworkCondition('responses_lost');
+  submitOffer();
+  await act(() => waitUntil(() => getPendingOfferId(booker, job)));
+  setNetworkCondition('offline');
+  await screen.findByText(/Try again when you have signal/);
+  await reconnect();
+}
+
 async function getSentOffer(booker: TestAccount, job: Job) {
   await screen.findByText('Your offer to Priya Nair');
   return callApi<Offer>(booker, 'GET', `/offers/${await getPendingOfferId(booker, job)}`);
@@ -115,17 +124,23 @@ test('reports a provider timeout as unconfirmed, without a way to pay again', as
 test('holds the fee once when the offer is sent again after a lost response', async () => {
   const { booker, job } = await createJobWithApplicant();
   await openOfferSheet(booker, job);
-  setNetworkCondition('responses_lost');
-  submitOffer();
-  await act(() => waitUntil(() => getPendingOfferId(booker, job)));
-  setNetworkCondition('offline');
-  await screen.findByText(/Try again when you have signal/);
-  await reconnect();
+  await submitOfferAndLoseResponse(booker, job);
 
   submitOffer();
 
   expect(await screen.findByText('Fee held')).toBeOnTheScreen();
   expect(await listHeldAmounts(booker)).toEqual([22000]);
+});
+
+test('charges nothing when the time to reply was edited after a lost response', async () => {
+  const { booker, job } = await createJobWithApplicant();
+  await openOfferSheet(booker, job);
+  await submitOfferAndLoseResponse(booker, job);
+
+  fireEvent.press(screen.getByRole('radio', { name: '15 min' }));
+  submitOffer();
+
+  expect((await getSentOffer(booker, job)).allowedActions).toContain('pay');
 });
 
 test('keeps the typed fee and charges nothing when the job version is stale', async () => {

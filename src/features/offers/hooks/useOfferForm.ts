@@ -1,10 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { createId } from '@/lib/createId';
-import { getErrorMessage } from '@/lib/errors';
+import { getErrorMessage, isRetryableError } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { createOffer } from '@/services/offers';
 import type { Job } from '@/types/api';
@@ -41,17 +41,22 @@ export function useOfferForm(
     },
   });
 
+  const unconfirmedTermsRef = useRef<OfferTerms[]>([]);
   const payment = usePayOffer(onCreated);
   const creation = useApiMutation({
     mutationFn: (terms: OfferTerms) =>
       createOffer(job.id, { id, performerId, jobVersion: job.version, ...terms }),
     onSuccess: (offer, terms) => {
-      // After a lost response, `id` returns the first request's offer. If the fee was edited in
-      // between, the booker confirms the stored fee on the Offer screen before it is charged.
-      if (offer.feeMinor === terms.feeMinor) payment.mutate(offer.id);
-      else onCreated(offer.id);
+      // After a lost response, `id` returns an earlier request's offer. If the terms were edited in
+      // between, the booker confirms the stored ones on the Offer screen before the fee is charged.
+      const isEdited = unconfirmedTermsRef.current.some(
+        (earlierTerms) => JSON.stringify(earlierTerms) !== JSON.stringify(terms),
+      );
+      if (isEdited) onCreated(offer.id);
+      else payment.mutate(offer.id);
     },
-    onError: (error) => {
+    onError: (error, terms) => {
+      if (isRetryableError(error)) unconfirmedTermsRef.current.push(terms);
       const isFeeInvalid = applyFieldErrors(form, error) && form.getFieldState('feeMinor').invalid;
       if (!isFeeInvalid) form.setError('root', { message: getErrorMessage(error) });
       return true;

@@ -8,18 +8,20 @@ import type { Job, JobRequest } from '@/types/api';
 /** Returns a function that creates at most one job, with the values of its latest call. */
 export function useCreateJob(): (request: Omit<JobRequest, 'id'>) => Promise<Job> {
   const [id] = useState(createId);
-  const hasUnconfirmedRequestRef = useRef(false);
+  const mayExistRef = useRef(false);
 
   return async (request) => {
     try {
       const job = await createJob({ ...request, id });
-      if (!hasUnconfirmedRequestRef.current) return job;
+      const isRepeated = mayExistRef.current;
+      mayExistRef.current = true;
+      if (!isRepeated) return job;
 
       // A repeated `id` returns the job of the earlier request, without the edits made since.
       const venueId = request.venueId ?? job.venueId;
       return await updateJob({ ...request, id, venueId, saveVenue: false, version: job.version });
     } catch (error) {
-      if (isRetryableError(error)) hasUnconfirmedRequestRef.current = true;
+      if (isRetryableError(error)) mayExistRef.current = true;
       throw error;
     }
   };

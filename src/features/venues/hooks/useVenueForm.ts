@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +8,11 @@ import { queryKeys } from '@/constants/queryKeys';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { createId } from '@/lib/createId';
+import { isRetryableError } from '@/lib/errors';
 import { applyFieldErrors } from '@/lib/fieldErrors';
 import { queryClient } from '@/lib/queryClient';
 import { createVenue, updateVenue } from '@/services/venues';
-import type { Venue } from '@/types/api';
+import type { Venue, VenueRequest } from '@/types/api';
 import type { GuardedForm } from '@/types/forms';
 import { goBack } from '@/utils/navigation';
 
@@ -38,8 +39,21 @@ export function useVenueForm(savedVenue?: Venue): GuardedForm<VenueFormValues, V
     resetOptions: { keepDirtyValues: true },
   });
   const guard = useLeaveGuard(form.formState.isDirty);
+  const mayExistRef = useRef(false);
+
+  async function saveNewVenue(request: VenueRequest): Promise<Venue> {
+    try {
+      const venue = await createVenue(request);
+      // A repeated `id` returns the venue of the earlier request, without the edits made since.
+      return mayExistRef.current ? await updateVenue(request) : venue;
+    } catch (error) {
+      if (isRetryableError(error)) mayExistRef.current = true;
+      throw error;
+    }
+  }
+
   const save = useApiMutation({
-    mutationFn: savedVenue ? updateVenue : createVenue,
+    mutationFn: savedVenue ? updateVenue : saveNewVenue,
     onSuccess: async (venue) => {
       queryClient.setQueryData(queryKeys.venues.detail(venue.id), venue);
       await invalidateVenueList();
