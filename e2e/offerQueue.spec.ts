@@ -4,20 +4,19 @@ import {
   createBooker,
   createFavorite,
   createJob,
+  createPaidOffer,
   listHeldAmounts,
 } from '@test/fixtures';
 
 import { expect, test } from './support/test';
 
-test('a duplicated job reaches a paid offer queue within 12 taps, and its third performer is booked on one hold', async ({
-  openApp,
-}) => {
+test('a duplicated job reaches a paid offer queue in 8 taps', async ({ openApp }) => {
   const booker = await createBooker();
   const earlierJob = await createJob(booker, { startTime: '19:00', endTime: '22:00' });
   await callApi(booker, 'POST', `/jobs/${earlierJob.id}/cancel`, {});
   await createFavorite(booker, 'Priya Nair');
-  const secondPerformer = await createFavorite(booker, 'Mina Kowal');
-  const thirdPerformer = await createFavorite(booker, 'Theo Brandt');
+  await createFavorite(booker, 'Mina Kowal');
+  await createFavorite(booker, 'Theo Brandt');
   const bookerPage = await openApp(booker);
   const tapTargets = [
     bookerPage.getByRole('button', { name: /^Drums for a wedding band/ }),
@@ -31,7 +30,21 @@ test('a duplicated job reaches a paid offer queue within 12 taps, and its third 
   ];
 
   for (const target of tapTargets) await target.click();
+
   await expect(bookerPage.getByText('Fee held', { exact: true })).toBeVisible();
+});
+
+test('the third performer of an offer queue is booked on one hold', async ({ openApp }) => {
+  const booker = await createBooker();
+  const firstPerformer = await createFavorite(booker, 'Priya Nair');
+  const secondPerformer = await createFavorite(booker, 'Mina Kowal');
+  const thirdPerformer = await createFavorite(booker, 'Theo Brandt');
+  const offer = await createPaidOffer(booker, await createJob(booker), firstPerformer, {
+    expiresInMinutes: 15,
+    queuedPerformerIds: [secondPerformer.user.id, thirdPerformer.user.id],
+  });
+  const bookerPage = await openApp(booker, `/offers/${offer.id}`);
+
   await advanceClock({ minutes: 15 });
   const secondPage = await openApp(secondPerformer, '/schedule');
   await secondPage.getByRole('button', { name: /£220, Offer$/ }).click();
@@ -42,6 +55,5 @@ test('a duplicated job reaches a paid offer queue within 12 taps, and its third 
   await thirdPage.getByRole('button', { name: 'Accept offer' }).click();
 
   await expect(bookerPage.getByText('Theo Brandt accepted your offer')).toBeVisible();
-  expect(tapTargets.length).toBeLessThanOrEqual(12);
   expect(await listHeldAmounts(booker)).toEqual([22000]);
 });
