@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { invalidateJobQueries } from '@/lib/queryClient';
 import type { Booking } from '@/types/api';
 import { advanceClock, callApi, createBooker, createBooking, createJob } from '@test/fixtures';
 import { pressButton, renderApp } from '@test/jest';
@@ -35,6 +36,7 @@ test('when the 48-hour boundary passes with the sheet open, it asks again', asyn
   await pressButton('Cancel job');
   await screen.findByText(/refunded in full. We'll tell Priya/);
   await advanceClock({ hours: 2 });
+  await act(invalidateJobQueries);
 
   await pressButton('Cancel this job');
 

@@ -1,12 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListRow, RowGroup, type SheetControlProps } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { getErrorMessage, hasErrorCode } from '@/lib/errors';
-import type { Job } from '@/types/api';
+import type { Job, SettlementType } from '@/types/api';
 import { formatMoney } from '@/utils/money';
 
 import { useCancelJob } from '../hooks/useCancelJob';
@@ -15,6 +15,11 @@ import { formatJobSubtitle } from '../jobLabels';
 interface CancelJobSheetProps extends SheetControlProps {
   job: Job;
   performerName?: string;
+}
+
+function getOutcome(job: Job): SettlementType | 'offered' | 'open' {
+  if (job.status === 'booked' && job.cancellationSettlement) return job.cancellationSettlement;
+  return job.status === 'offered' ? 'offered' : 'open';
 }
 
 export function CancelJobSheet({
@@ -26,9 +31,14 @@ export function CancelJobSheet({
   const { t } = useTranslation();
   const now = useNow();
   const { mutate, reset, isPending, error } = useCancelJob(job.id, onClose);
-  const settlement = job.status === 'booked' ? job.cancellationSettlement : undefined;
   const name = performerName ?? t('jobs.cancel.unnamedPerformer');
-  const outcome = settlement ?? (job.status === 'offered' ? 'offered' : 'open');
+  const isSettlementChanged = hasErrorCode(error, 'settlement_changed');
+
+  // A refetch must not turn a refund into a payment as the booker presses the button. An open sheet
+  // changes its outcome only after the server has refused the one that was shown.
+  const [outcome, setOutcome] = useState(getOutcome(job));
+  if ((!isOpen || isSettlementChanged) && outcome !== getOutcome(job)) setOutcome(getOutcome(job));
+  const settlement = outcome === 'refund' || outcome === 'release' ? outcome : undefined;
 
   return (
     <ConfirmSheet
@@ -47,7 +57,7 @@ export function CancelJobSheet({
       onConfirm={() => mutate({ expectedSettlement: settlement })}
       isDestructive
       isBusy={isPending}
-      error={hasErrorCode(error, 'settlement_changed') ? getErrorMessage(error) : null}
+      error={isSettlementChanged ? getErrorMessage(error) : null}
     >
       {settlement && job.bookingFeeMinor !== undefined && (
         <RowGroup>
