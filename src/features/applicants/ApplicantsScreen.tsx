@@ -1,19 +1,13 @@
-import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CardSkeleton,
-  DetailScreen,
-  EmptyState,
-  IconButton,
-  PagedList,
-  QueryScreen,
-} from '@/components/ui';
+import { CardSkeleton, DetailScreen, EmptyState, PagedList, QueryScreen } from '@/components/ui';
+import { ShareJobButton } from '@/features/jobs/components/ShareJobButton';
 import { useJob } from '@/features/jobs/hooks/useJob';
 import { useShareJob } from '@/features/jobs/hooks/useShareJob';
 import { OfferSheet } from '@/features/offers/components/OfferSheet';
+import { useProfile } from '@/features/profile/hooks/useProfile';
 
 import type { Applicant } from './applicantList';
 import { ApplicantCard } from './components/ApplicantCard';
@@ -35,9 +29,14 @@ export function ApplicantsScreen({
   const shareJob = useShareJob();
   const jobQuery = useJob(jobId);
   const { query, applicants, isFresh } = useApplicants(jobId);
+  const profileQuery = useProfile(requestedPerformerId);
+  const canOffer = jobQuery.data?.allowedActions.includes('offer');
+  const isLoaded = isFresh && profileQuery.isFetchedAfterMount && !jobQuery.isPending;
   const { draft, openDraft, closeDraft, isRecipientUnavailable } = useOfferDraft(
     applicants,
-    isFresh ? requestedPerformerId : undefined,
+    requestedPerformerId && isLoaded
+      ? { id: requestedPerformerId, profile: canOffer ? profileQuery.data : undefined }
+      : undefined,
   );
 
   function getSectionTitle({ group }: Applicant): string {
@@ -54,21 +53,13 @@ export function ApplicantsScreen({
     >
       {(job) => {
         const shareAction = job.allowedActions.includes('share')
-          ? { label: t('applicants.share'), onPress: () => shareJob(job) }
+          ? { label: t('jobs.share'), onPress: () => shareJob(job) }
           : undefined;
         return (
           <DetailScreen
             title={t('applicants.title')}
             isScrollable={false}
-            headerRight={
-              shareAction && (
-                <IconButton
-                  icon={Share}
-                  accessibilityLabel={shareAction.label}
-                  onPress={shareAction.onPress}
-                />
-              )
-            }
+            headerRight={<ShareJobButton job={job} />}
           >
             <PagedList
               query={{

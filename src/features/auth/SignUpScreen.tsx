@@ -11,10 +11,10 @@ import {
   StepProgress,
   Text,
 } from '@/components/ui';
-import type { LocalPhoto } from '@/features/photos/pickPhoto';
 import { HomeAreaFields } from '@/features/profile/components/HomeAreaFields';
 import { RoleFields } from '@/features/profile/components/RoleFields';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { LocalPhoto } from '@/lib/device/types';
 
 import { AccountStep } from './components/AccountStep';
 import { PhotoStep } from './components/PhotoStep';

@@ -28,7 +28,9 @@ export function UnavailableDatesScreen(): ReactElement {
   const query = useUnavailableDates();
   const { mutate } = useSetUnavailableDates();
   const bookedItems =
-    useScheduleMonth(month).data?.filter(({ status }) => status === 'booked') ?? [];
+    useScheduleMonth(month).data?.filter(
+      ({ role, status }) => role === 'performer' && status === 'booked',
+    ) ?? [];
 
   function toggleDate(date: string): void {
     const isUnavailable = !query.data?.includes(date);

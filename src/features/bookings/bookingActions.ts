@@ -9,7 +9,7 @@ export type BookingActionName =
   | 'findWork'
   | 'viewJob'
   | 'editNotes'
-  | 'bookAgain'
+  | 'rebook'
   | 'openDispute'
   | 'cancelBooking'
   | 'cancelJob';
@@ -17,7 +17,7 @@ export type BookingActionName =
 const MENU_ACTIONS = [
   'viewJob',
   'editNotes',
-  'bookAgain',
+  'rebook',
   'openDispute',
   'cancelBooking',
   'cancelJob',
@@ -25,8 +25,8 @@ const MENU_ACTIONS = [
 
 /** In order of priority, for each status of the booking. */
 const FOOTER_ACTIONS = {
-  confirmed: ['markEnRoute', 'cancelBooking', 'openDispute', 'bookAgain'],
-  completed: ['rate', 'bookAgain'],
+  confirmed: ['markEnRoute', 'cancelBooking', 'openDispute', 'rebook'],
+  completed: ['rate', 'rebook'],
   cancelled: ['findCover', 'findWork'],
 } as const;
 
@@ -46,7 +46,7 @@ function getAvailability({
     cancelBooking: allowedActions.includes('cancel'),
     cancelJob: isConfirmed && job.allowedActions.includes('cancel'),
     editNotes: isConfirmed && job.allowedActions.includes('edit_notes'),
-    bookAgain: !performer.deleted && job.allowedActions.includes('duplicate'),
+    rebook: !performer.deleted && job.allowedActions.includes('duplicate'),
     findCover: job.allowedActions.includes('offer'),
     findWork: role === 'performer',
     viewJob: true,

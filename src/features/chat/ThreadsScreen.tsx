@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useUnreadCounts } from '@/hooks/useUnreadCounts';
 import { getFirstStepAction } from '@/utils/firstStepAction';
 
 import { ThreadRow } from './components/ThreadRow';
-import { useOpenThread } from './hooks/useOpenThread';
 import { useThreads } from './hooks/useThreads';
 
 export function ThreadsScreen(): ReactElement {
@@ -19,7 +19,6 @@ export function ThreadsScreen(): ReactElement {
   const role = useActiveRole();
   const query = useThreads();
   const { messageCount } = useUnreadCounts();
-  const { openThread } = useOpenThread();
 
   return (
     <TabScreen
@@ -38,7 +37,7 @@ export function ThreadsScreen(): ReactElement {
           <ThreadRow
             thread={thread}
             now={now}
-            onPress={() => openThread({ threadId: thread.id })}
+            onPress={() => router.navigate(`/threads/${thread.id}`)}
           />
         )}
         gap="sm"

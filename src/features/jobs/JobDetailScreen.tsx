@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSkeleton, DetailScreen, QueryBoundary, QueryScreen } from '@/components/ui';
 import { actKindVisuals } from '@/constants/actKinds';
 import { useApplicants } from '@/features/applicants/hooks/useApplicants';
+import { useActiveRole } from '@/hooks/useActiveRole';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 import { findCachedJobSummary } from './cachedJobSummary';
@@ -22,9 +23,11 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactElement {
     goneMessage: t('jobs.goneMessage'),
   };
   const summary = query.data ? undefined : findCachedJobSummary(jobId);
-  const isOwnJob = (query.data ?? summary)?.bookerId === user.id;
-  // With a cached summary, these requests run in parallel with the job's.
-  const applicantsResult = useApplicants(jobId, { enabled: isOwnJob });
+  const bookerId = (query.data ?? summary)?.bookerId;
+  const isOwnJob = bookerId === user.id;
+  // These requests run in parallel with the job's, so an unknown job is presumed to be a booker's own.
+  const isBooker = useActiveRole() === 'booker';
+  const applicantsResult = useApplicants(jobId, { enabled: bookerId ? isOwnJob : isBooker });
 
   if (summary) {
     return (

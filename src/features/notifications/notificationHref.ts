@@ -20,5 +20,8 @@ export function getNotificationHref({ refType, refId, performerId }: Notificatio
       return `/payments/${refId}`;
     case 'payout_account':
       return '/payments/payout-account';
+    // A newer server may name a screen that this build does not have.
+    default:
+      return '/notifications';
   }
 }

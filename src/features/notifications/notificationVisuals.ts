@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -18,7 +19,12 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { Tone } from '@/constants/theme';
 import type { NotificationType } from '@/types/api';
 
-export const notificationVisuals: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
+interface NotificationVisual {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+const notificationVisuals: Record<NotificationType, NotificationVisual> = {
   job_alert: { icon: Radio, tone: 'accent' },
   favorite_job_alert: { icon: Radio, tone: 'accent' },
   job_reopened: { icon: Radio, tone: 'accent' },
@@ -51,3 +57,8 @@ export const notificationVisuals: Record<NotificationType, { icon: LucideIcon; t
   payout_account_required: { icon: Landmark, tone: 'warning' },
   message_received: { icon: MessageCircle, tone: 'info' },
 };
+
+/** A newer server may send a type that this build does not know. */
+export function getNotificationVisual(type: NotificationType): NotificationVisual {
+  return notificationVisuals[type] ?? { icon: Bell, tone: 'neutral' };
+}

@@ -1,9 +1,6 @@
 export const applicants = {
   title: 'Applicants',
   goneTitle: 'Job not available',
-  share: 'Share job',
-  alerted_one: '{{count}} person alerted',
-  alerted_other: '{{count}} people alerted',
   groups: {
     booked: 'Your cover',
     offered: 'Waiting for a reply',
@@ -51,7 +48,6 @@ export const applicants = {
     cancelled: 'You cancelled this job.',
     expired: 'This job reached its start time without a booking.',
   },
-  postAgain: 'Post again',
   requestedUnavailable:
     "The performer you picked can't be offered this job. They may be booked elsewhere, have the day off or be out of range.",
   empty: {

@@ -74,7 +74,7 @@ export const bookings = {
     cancelJob: 'Cancel job',
     openDispute: 'Report a problem',
     rate: 'Rate {{name}}',
-    bookAgain: 'Book {{name}} again',
+    rebook: 'Book {{name}} again',
     findCover: 'Find new cover',
     findWork: 'Find other work',
     viewJob: 'View job',

@@ -115,13 +115,14 @@ export const offers = {
       minutes120: '2 hours',
     },
     endsAtStart: 'The job starts before then, so the offer ends at {{time}}.',
-    backups: 'Backups (optional)',
-    backupsHint:
+    queue: 'Backups (optional)',
+    queueHint:
       "Tap in order of preference. If {{name}} doesn't accept, we ask each in turn, and you only pay once.",
-    backupOrder: 'After {{name}} we ask {{backups}}. The fee is the same, and you only pay once.',
-    backupSeparator: ', then ',
-    backupLimit: 'You can line up {{count}} backups at most.',
-    backupRank: '{{name}}, backup {{rank}}',
+    queueOrder:
+      'After {{name}} we ask {{queuedNames}}. The fee is the same, and you only pay once.',
+    queueSeparator: ', then ',
+    queueLimit: 'You can line up {{count}} backups at most.',
+    queueRank: '{{name}}, backup {{rank}}',
     heldNow: 'Held now',
     ifUnaccepted: "If {{name}} doesn't accept",
     ifNobodyAccepts: 'If nobody accepts',

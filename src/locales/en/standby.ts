@@ -8,7 +8,6 @@ export const standby = {
     "When a job for your act comes up within {{distance}} of {{town}} in the next 48 hours, we'll tell you at once and the booker can offer it straight to you.",
   changeArea: 'Change area',
   duration: 'For how long?',
-  hourCount: '{{count}} h',
   requiresPro: 'Standby is part of Understudy Pro.',
   start: 'Start standby',
   started: 'Standby is on',

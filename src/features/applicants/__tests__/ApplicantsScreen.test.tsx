@@ -29,7 +29,7 @@ test('lists applicants, then favorites, then performers on standby', async () =>
   ]);
 });
 
-test("shows an applicant's completed and cancelled bookings", async () => {
+test("shows an applicant's cancelled booking count", async () => {
   const { booker, performer, job } = await createJobWithApplicant();
   const { booking } = await createBooking({ performer, startOffsetHours: 200 });
   await callApi(performer, 'POST', `/bookings/${booking.id}/cancel`, {});
@@ -74,14 +74,28 @@ test('explains why an applicant who is booked elsewhere has no offer button', as
 
 test('says so when the requested performer cannot receive the offer', async () => {
   const { booker, job } = await createJobWithApplicant();
-  const stranger = await createPerformer();
+  const unrelatedPerformer = await createPerformer();
 
   await renderApp({
     account: booker,
-    path: `/jobs/${job.id}/applicants?performerId=${stranger.user.id}`,
+    path: `/jobs/${job.id}/applicants?performerId=${unrelatedPerformer.user.id}`,
   });
 
   expect(await screen.findByText(/can't be offered this job/)).toBeOnTheScreen();
+});
+
+test('opens the offer for a requested favorite of another act', async () => {
+  const booker = await createBooker();
+  const musician = await createFavorite(booker, 'Mina Kowal');
+  const job = await createJob(booker, { actKind: 'dj' });
+  await renderApp({
+    account: booker,
+    path: `/jobs/${job.id}/applicants?performerId=${musician.user.id}`,
+  });
+
+  await pressButton('Pay £220 and send offer');
+
+  expect(await screen.findByText('Your offer to Mina Kowal')).toBeOnTheScreen();
 });
 
 test('offers to share a job that has no applicants', async () => {

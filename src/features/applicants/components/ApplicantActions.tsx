@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Row, Text } from '@/components/ui';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
 import { DeclineButton } from './DeclineButton';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useOpenThread } from '../hooks/useOpenThread';
 
 export interface ApplicantProps {
   job: Job;

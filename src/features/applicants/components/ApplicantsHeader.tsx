@@ -21,7 +21,7 @@ export function ApplicantsHeader({
   const { t } = useTranslation();
   const now = useNow();
   const duplicateAction = {
-    label: t('applicants.postAgain'),
+    label: t('jobs.duplicate'),
     onPress: () => router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: job.id } }),
   };
 
@@ -35,7 +35,9 @@ export function ApplicantsHeader({
           {joinDetails([
             formatJobSchedule(job, now),
             formatMoney(job.feeMinor, job.currency),
-            job.alertedCount ? t('applicants.alerted', { count: job.alertedCount }) : null,
+            job.alertedCount
+              ? t('jobs.applicants.alertedCount', { count: job.alertedCount })
+              : null,
           ])}
         </Text>
       </Column>

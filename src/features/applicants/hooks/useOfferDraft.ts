@@ -1,12 +1,19 @@
 import { useState } from 'react';
 
-import type { UserSummary } from '@/types/api';
+import type { Profile, UserSummary } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
 
 interface OfferDraft {
   recipient: UserSummary;
   queueCandidates: UserSummary[];
+}
+
+/** A performer whose offer sheet opens without a press. */
+interface RequestedPerformer {
+  id: string;
+  /** Absent if the performer is blocked or deleted, or the job takes no offer. */
+  profile?: Profile;
 }
 
 interface OfferDraftState {
@@ -23,26 +30,29 @@ interface OfferDraftState {
  */
 export function useOfferDraft(
   applicants: readonly Applicant[],
-  requestedPerformerId?: string,
+  requestedPerformer?: RequestedPerformer,
 ): OfferDraftState {
   const [draft, setDraft] = useState<OfferDraft | null>(null);
   const [isRecipientUnavailable, setIsRecipientUnavailable] = useState(false);
   const [handledPerformerId, setHandledPerformerId] = useState<string>();
 
-  function openDraft(performerId: string): void {
+  function openDraft(performerId: string, unlistedPerformer?: UserSummary): void {
     const performers = applicants
       .filter(({ allowedActions }) => allowedActions.includes('offer'))
       .map(({ performer }) => performer);
-    const recipient = performers.find(({ id }) => id === performerId);
+    const recipient = performers.find(({ id }) => id === performerId) ?? unlistedPerformer;
     setIsRecipientUnavailable(!recipient);
     if (recipient) {
       setDraft({ recipient, queueCandidates: performers.filter(({ id }) => id !== performerId) });
     }
   }
 
-  if (requestedPerformerId && requestedPerformerId !== handledPerformerId) {
-    setHandledPerformerId(requestedPerformerId);
-    openDraft(requestedPerformerId);
+  if (requestedPerformer && requestedPerformer.id !== handledPerformerId) {
+    const { id, profile } = requestedPerformer;
+    // A favorite of another act, or on a later page, is not in `applicants` but can get the offer.
+    const isListed = applicants.some(({ performer }) => performer.id === id);
+    setHandledPerformerId(id);
+    openDraft(id, !isListed && profile?.isFavorite ? profile.user : undefined);
   }
 
   return { draft, openDraft, closeDraft: () => setDraft(null), isRecipientUnavailable };

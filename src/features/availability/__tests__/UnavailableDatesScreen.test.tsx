@@ -61,6 +61,17 @@ test('marking a booked day warns that the booking stands', async () => {
   expect(await screen.findByText(/A day off doesn't cancel it/)).toBeOnTheScreen();
 });
 
+test('a job that the user posted is not marked as their booking', async () => {
+  const account = await createPerformer({ roles: ['performer', 'booker'] });
+  const times = { startTime: '19:00', endTime: '22:00' };
+  await createBooking({ booker: account, date, ...times });
+  await createBooking({ performer: account, date: addDays(date, 1), ...times });
+
+  await openNextMonth(account);
+
+  expect(await screen.findByLabelText(/^Booked, 13 \w+$/)).toBeOnTheScreen();
+});
+
 test('a failed write is reported and reverted', async () => {
   await openNextMonth(await createPerformer());
   setNetworkCondition('responses_lost');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -7,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionTile, Row } from '@/components/ui';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import { useNow } from '@/hooks/useNow';
 import type { Booking } from '@/types/api';
 import { openExternalUrl } from '@/utils/openExternalUrl';
@@ -17,7 +17,6 @@ import { useCalendarEvent } from '../hooks/useCalendarEvent';
 
 export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { openThread } = useOpenThread();
   const { isSaved, saveEvent } = useCalendarEvent(booking);
   const { contactPhone: phone, threadId, job } = booking;
   const hasEnded = useNow() >= new Date(booking.endsAt);
@@ -27,7 +26,7 @@ export function BookingTiles({ booking }: { booking: Booking }): ReactElement {
       <ActionTile
         icon={MessageCircle}
         label={t('bookings.tiles.message')}
-        onPress={() => openThread({ threadId })}
+        onPress={() => router.navigate(`/threads/${threadId}`)}
       />
       {phone && (
         <ActionTile

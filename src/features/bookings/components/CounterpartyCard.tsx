@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconButton, Notice, Overline } from '@/components/ui';
 import { UserRow } from '@/components/UserRow';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Booking } from '@/types/api';
 
 import { getCounterparty, getCounterpartyName } from '../counterparty';
 
 export function CounterpartyCard({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { openThread } = useOpenThread();
   const counterparty = getCounterparty(booking);
 
   return (
@@ -27,7 +25,7 @@ export function CounterpartyCard({ booking }: { booking: Booking }): ReactElemen
             <IconButton
               icon={MessageCircle}
               accessibilityLabel={t('bookings.tiles.message')}
-              onPress={() => openThread({ threadId: booking.threadId })}
+              onPress={() => router.navigate(`/threads/${booking.threadId}`)}
             />
           )
         }

@@ -43,7 +43,7 @@ export function useBookingActions(
     findWork: { icon: Search, onPress: openFeed },
     viewJob: { icon: FileText, onPress: () => router.navigate(`/jobs/${jobId}`) },
     editNotes: { icon: Pencil, onPress: () => router.navigate(`/jobs/${jobId}/edit`) },
-    bookAgain: {
+    rebook: {
       icon: Repeat,
       onPress: () =>
         router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: jobId, performerId } }),

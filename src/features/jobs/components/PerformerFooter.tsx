@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/ui';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Job } from '@/types/api';
 import { openFeed } from '@/utils/navigation';
 
@@ -17,11 +17,10 @@ interface PerformerFooterProps {
 
 export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { openThread } = useOpenThread();
   const { application, allowedActions } = job;
   const messageAction = application && {
     label: t('jobs.message'),
-    onPress: () => openThread({ threadId: application.threadId }),
+    onPress: () => router.navigate(`/threads/${application.threadId}`),
   };
 
   if (messageAction && allowedActions.includes('withdraw')) {

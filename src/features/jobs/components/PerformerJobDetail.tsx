@@ -48,7 +48,7 @@ export function PerformerJobDetail({ job, onRefresh }: PerformerJobDetailProps):
   const { booker, application } = job;
   const state = getPerformerState(job);
   const visual = state ? stateVisuals[state] : undefined;
-  const isDisplaced = state === 'filled' && application?.status === 'declined';
+  const isDeclinedByOtherBooking = state === 'filled' && application?.status === 'declined';
 
   return (
     <DetailScreen
@@ -60,7 +60,7 @@ export function PerformerJobDetail({ job, onRefresh }: PerformerJobDetailProps):
         <PerformerFooter job={job} onApply={applySheet.open} onWithdraw={withdrawSheet.open} />
       }
     >
-      <JobHeader job={job} status={isDisplaced ? 'declined' : visual?.status} />
+      <JobHeader job={job} status={isDeclinedByOtherBooking ? 'declined' : visual?.status} />
       {state ? (
         <Notice variant="filled" tone={visual?.tone}>
           {t(`jobs.performerStates.${state}`, { name: getFirstName(booker.displayName) })}

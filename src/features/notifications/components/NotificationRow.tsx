@@ -8,7 +8,7 @@ import type { Notification } from '@/types/api';
 import { formatAge } from '@/utils/durations';
 import { joinDetails } from '@/utils/text';
 
-import { notificationVisuals } from '../notificationVisuals';
+import { getNotificationVisual } from '../notificationVisuals';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -33,7 +33,7 @@ export function NotificationRow({
       onPress={onPress}
       style={[styles.row, !read && styles.unread]}
     >
-      <IconTile {...notificationVisuals[type]} />
+      <IconTile {...getNotificationVisual(type)} />
       <Column gap="none" flex>
         <Text variant="bodyStrong">{text}</Text>
         {detail ? (

@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailScreen, IconButton } from '@/components/ui';
-import { useOpenThread } from '@/features/chat/hooks/useOpenThread';
 import type { Offer, Role } from '@/types/api';
 
 import { getOfferStage, offerStageVisuals } from '../offerStage';
@@ -29,7 +29,6 @@ export function OfferLayout({
   children,
 }: OfferLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { openThread } = useOpenThread();
   const stage = getOfferStage(offer, viewerRole);
   const counterparty = viewerRole === 'booker' ? offer.performer : offer.job.booker;
 
@@ -43,7 +42,7 @@ export function OfferLayout({
         <IconButton
           icon={MessageCircle}
           accessibilityLabel={t('offers.message', { name: counterparty.displayName })}
-          onPress={() => openThread({ threadId: offer.threadId })}
+          onPress={() => router.navigate(`/threads/${offer.threadId}`)}
         />
       }
     >

@@ -28,7 +28,7 @@ export function OfferQueuePicker({
   const queuedNames = queuedIds
     .flatMap((id) => candidates.filter((candidate) => candidate.id === id))
     .map((candidate) => getFirstName(candidate.displayName))
-    .join(t('offers.sheet.backupSeparator'));
+    .join(t('offers.sheet.queueSeparator'));
 
   function toggleCandidate(candidateId: string): void {
     const nextIds = toggleItem(queuedIds, candidateId);
@@ -36,7 +36,7 @@ export function OfferQueuePicker({
       onChange(nextIds);
     } else {
       showToast({
-        message: t('offers.sheet.backupLimit', { count: MAX_QUEUE_LENGTH }),
+        message: t('offers.sheet.queueLimit', { count: MAX_QUEUE_LENGTH }),
         tone: 'warning',
       });
     }
@@ -44,11 +44,11 @@ export function OfferQueuePicker({
 
   return (
     <Field
-      label={t('offers.sheet.backups')}
+      label={t('offers.sheet.queue')}
       hint={
         queuedNames
-          ? t('offers.sheet.backupOrder', { name: recipientName, backups: queuedNames })
-          : t('offers.sheet.backupsHint', { name: recipientName })
+          ? t('offers.sheet.queueOrder', { name: recipientName, queuedNames })
+          : t('offers.sheet.queueHint', { name: recipientName })
       }
     >
       <ChipRow layout="scroll">
@@ -61,7 +61,7 @@ export function OfferQueuePicker({
               key={candidate.id}
               role="checkbox"
               aria-checked={isQueued}
-              accessibilityLabel={isQueued ? t('offers.sheet.backupRank', { name, rank }) : name}
+              accessibilityLabel={isQueued ? t('offers.sheet.queueRank', { name, rank }) : name}
               onPress={() => toggleCandidate(candidate.id)}
               style={styles.candidate}
             >

@@ -41,12 +41,13 @@ export function useSubscription(billingService: BillingService): Subscription {
   const confirmReceipt = useApiMutation({
     mutationFn: submitReceipt,
     onSuccess: (status) => {
+      const previousPlan = queryClient.getQueryData<PlanStatus>(queryKeys.plan)?.plan;
       queryClient.setQueryData(queryKeys.plan, status);
       void invalidateQueries(queryKeys.currentUser);
       if (status.plan === 'free') return setIssue('no_subscription');
 
       setIssue(null);
-      showToast({ message: t('plan.upgraded') });
+      if (previousPlan !== 'pro') showToast({ message: t('plan.upgraded') });
       resumeAfterUpgrade();
     },
     onError: (error) => {

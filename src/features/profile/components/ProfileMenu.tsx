@@ -59,7 +59,7 @@ export function ProfileMenu({ user }: { user: User }): ReactElement {
         {isPerformer ? (
           <ListRow
             icon={CalendarX}
-            label={t('profile.menu.daysOff')}
+            label={t('profile.menu.unavailableDates')}
             onPress={() => router.navigate('/unavailable-dates')}
           />
         ) : (

@@ -47,7 +47,7 @@ export function PublicProfileContent({ profile }: { profile: Profile }): ReactEl
             />
           ))}
           {profile.isFavorite && (
-            <Badge label={t('profile.public.trusted')} tone="accent" icon={Heart} />
+            <Badge label={t('profile.public.favorite')} tone="accent" icon={Heart} />
           )}
         </Row>
       </Column>

@@ -3,6 +3,7 @@ import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { setCurrentUser } from '@/hooks/useCurrentUser';
 import { invalidateQueries } from '@/lib/queryClient';
 import { updateCurrentUser } from '@/services/account';
+import { updateFeedFilters } from '@/stores/feedStore';
 import type { UpdateUserRequest, User } from '@/types/api';
 
 interface UpdateUserOptions {
@@ -22,7 +23,9 @@ export function useUpdateUser({ onSuccess, onError }: UpdateUserOptions = {}): A
 > {
   return useApiMutation({
     mutationFn: updateCurrentUser,
-    onSuccess: (user) => {
+    onSuccess: (user, request) => {
+      // The feed's own radius would override the saved one.
+      if (request.radiusKm !== undefined) updateFeedFilters({ radiusKm: null });
       storeUpdatedUser(user);
       onSuccess?.();
     },

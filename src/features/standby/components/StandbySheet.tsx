@@ -62,7 +62,7 @@ export function StandbySheet({ isOpen, onClose }: SheetControlProps): ReactEleme
         label={t('standby.duration')}
         options={DURATIONS_HOURS.map((count) => ({
           value: count,
-          label: t('standby.hourCount', { count }),
+          label: t('format.hours', { count }),
         }))}
         value={durationHours}
         onChange={setDurationHours}
