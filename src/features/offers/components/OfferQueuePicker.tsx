@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,8 @@ interface OfferQueuePickerProps {
   onChange: (queuedIds: string[]) => void;
 }
 
-export function OfferQueuePicker({
+/** Memoized, because the sheet renders on each key of the fee. */
+export const OfferQueuePicker = memo(function OfferQueuePicker({
   recipientName,
   candidates,
   queuedIds,
@@ -78,7 +79,7 @@ export function OfferQueuePicker({
       </ChipRow>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   candidate: {
