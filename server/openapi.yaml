@@ -2951,6 +2951,9 @@ components:
           type: integer
           format: int32
           description: Active applications. Zero for a performer.
+        performerName:
+          type: string
+          description: For a booker, the name of the performer who has the pending offer or the booking.
 
     ScheduleItemPage:
       type: object

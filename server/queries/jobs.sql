@@ -48,7 +48,8 @@ SELECT sqlc.embed(jobs), offers.id AS offer_id, bookings.id AS booking_id, payme
         SELECT count(*) FROM applications
         WHERE jobs.booker_id = @viewer_id AND applications.job_id = jobs.id
             AND applications.initiated_by = 'performer' AND applications.status IN ('applied', 'offered')
-    )::integer AS applicant_count
+    )::integer AS applicant_count,
+    performers.display_name AS performer_name
 FROM jobs
 LEFT JOIN offers ON offers.job_id = jobs.id AND offers.status = 'pending'
     AND (jobs.booker_id = @viewer_id OR offers.performer_id = @viewer_id)
@@ -61,6 +62,8 @@ LEFT JOIN bookings ON bookings.id = (
     LIMIT 1
 )
 LEFT JOIN payments ON payments.id = bookings.payment_id
+LEFT JOIN users AS performers ON jobs.booker_id = @viewer_id
+    AND performers.id = coalesce(offers.performer_id, bookings.performer_id)
 WHERE jobs.id = ANY(@job_ids::uuid[]);
 
 -- name: GetJobViewerContext :one

@@ -122,6 +122,7 @@ func (s *Service) loadItems(ctx context.Context, userID uuid.UUID, entries []ent
 			BookingID:      row.BookingID,
 			PaymentStatus:  convert.StringPointer[api.PaymentStatus](row.PaymentStatus),
 			ApplicantCount: row.ApplicantCount,
+			PerformerName:  row.PerformerName,
 		}
 	}), nil
 }

@@ -27,6 +27,7 @@ export const schedule = {
   applicantCount_zero: 'no applicants yet',
   applicantCount_one: '{{count}} applicant',
   applicantCount_other: '{{count}} applicants',
+  performer: 'with {{name}}',
   ownJob: 'you posted',
   arrival: 'arrive {{time}}',
   legend: { closed: 'Past or closed', unavailable: 'Day off' },

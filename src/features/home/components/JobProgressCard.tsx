@@ -8,7 +8,7 @@ import { ScheduleBadge } from '@/features/schedule/components/ScheduleBadge';
 import { getScheduleItemHref } from '@/features/schedule/scheduleItems';
 import type { ScheduleItem } from '@/types/api';
 import { formatShortDay } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
+import { getFirstName, joinDetails } from '@/utils/text';
 
 const STEPS = ['posted', 'offered', 'booked', 'paid'] as const;
 
@@ -20,10 +20,11 @@ function getProgress({ status }: ScheduleItem): { step: (typeof STEPS)[number]; 
 
 export function JobProgressCard({ item, now }: { item: ScheduleItem; now: Date }): ReactElement {
   const { t } = useTranslation();
-  const { job, status, applicantCount } = item;
+  const { job, status, applicantCount, performerName } = item;
   const { step, tone } = getProgress(item);
   const details = joinDetails([
     formatShortDay(job.date, now),
+    performerName && getFirstName(performerName),
     job.venueSnapshot.name,
     status === 'open' && applicantCount > 0 && t('home.appliedCount', { count: applicantCount }),
   ]);

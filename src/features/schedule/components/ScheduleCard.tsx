@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { JobCard } from '@/components/JobCard';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { ScheduleItem } from '@/types/api';
+import { getFirstName } from '@/utils/text';
 import { formatTime } from '@/utils/times';
 
 import { getScheduleItemHref } from '../scheduleItems';
@@ -22,6 +23,8 @@ export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElemen
 
   function getDetail(): string | null {
     if (status === 'open') return t('schedule.applicantCount', { count: item.applicantCount });
+    if (item.performerName)
+      return t('schedule.performer', { name: getFirstName(item.performerName) });
     if (item.role === 'booker') return hasBothRoles ? t('schedule.ownJob') : null;
     if (status === 'booked' && job.arrivalTime) {
       return t('schedule.arrival', { time: formatTime(job.arrivalTime) });
