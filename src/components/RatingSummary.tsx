@@ -1,9 +1,10 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text } from '@/components/ui';
+import { Column, Icon, Row, Text } from '@/components/ui';
+import { typography } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { describeRating, type RatingTotals } from '@/utils/ratings';
 import { joinDetails } from '@/utils/text';
 
@@ -17,6 +18,7 @@ export function RatingSummary({
   detail,
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const lineHeight = typography.caption.lineHeight * useFontScale();
   if (ratingCount === 0) {
     return <Text variant="caption">{joinDetails([t('ui.rating.unrated'), detail])}</Text>;
   }
@@ -30,14 +32,10 @@ export function RatingSummary({
       role="group"
       accessibilityLabel={joinDetails([describeRating({ ratingAvg, ratingCount }), detail])}
     >
-      <View style={styles.star}>
+      <Column justify="center" style={{ height: lineHeight }}>
         <Icon icon={Star} size={12} color="warning" isFilled />
-      </View>
+      </Column>
       <Text variant="caption">{joinDetails([`${average} (${ratingCount})`, detail])}</Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  star: { paddingTop: 3 },
-});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 
 import type { LabeledAction } from './Button';
 import { Icon } from './Icon';
@@ -28,7 +29,12 @@ export function ActionTile({
       style={[sharedStyles.card, styles.tile]}
     >
       <Icon icon={icon} color="accent" />
-      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Pressable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones, type Tone } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 
 import { CalendarMarker } from './CalendarMarker';
 import { Row } from './Row';
@@ -32,7 +33,7 @@ export function CalendarDay({
       <Text
         variant={isSelected ? 'bodyStrong' : 'body'}
         color={date < today && !isSelected ? 'muted' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
       >
         {label}
       </Text>

@@ -52,7 +52,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: 280, paddingVertical: spacing.xs },
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     minHeight: 36,
     justifyContent: 'center',

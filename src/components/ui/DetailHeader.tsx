@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 import { goBack } from '@/utils/navigation';
 
 import { Column } from './Column';
@@ -48,7 +49,13 @@ export function DetailHeader({
         <Column flex>
           {headerContent}
           {title && !headerContent ? (
-            <Text variant="section" role="heading" align="center" numberOfLines={1}>
+            <Text
+              variant="section"
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              role="heading"
+              align="center"
+              numberOfLines={1}
+            >
               {title}
             </Text>
           ) : null}

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { Column } from './Column';
 import { Icon } from './Icon';
@@ -16,11 +18,14 @@ interface Fact {
   icon?: LucideIcon;
 }
 
-/** Above this font scale, three columns would break dates and times in the middle. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
+/** A longer first value, such as a large fee, leaves a narrow screen no width for the other facts. */
+const MAX_COMPACT_VALUE_LENGTH = 8;
 
 export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
+  const firstValueLength = facts[0]?.value.length ?? 0;
+  const isStacked = isLargeText || (isCompact && firstValueLength > MAX_COMPACT_VALUE_LENGTH);
   const factStyle = isStacked ? styles.stackedFact : styles.fact;
   const laterFactStyle = isStacked ? styles.laterStackedFact : styles.laterFact;
 

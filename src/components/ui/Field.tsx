@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Column } from './Column';
 import { FieldError } from './FieldError';
@@ -23,7 +24,7 @@ export function Field({
   flex,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexStyle = { flexGrow: 1, flexShrink: 1, flexBasis: FLEX_BASIS * fontScale };
 
   return (

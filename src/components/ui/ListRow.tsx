@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -23,6 +24,9 @@ interface ListRowProps {
   isBusy?: boolean;
 }
 
+/** A value that would leave the label less than this moves below it. */
+const MIN_LABEL_WIDTH = 96;
+
 export function ListRow({
   label,
   icon,
@@ -35,19 +39,18 @@ export function ListRow({
   isDestructive,
   isBusy,
 }: ListRowProps): ReactElement {
+  const fontScale = useFontScale();
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'secondary'} />}
-      <View style={styles.labels}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {description ? <Text variant="caption">{description}</Text> : null}
+      <View style={styles.texts}>
+        <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          {description ? <Text variant="caption">{description}</Text> : null}
+        </View>
+        {value ? <Text variant="caption">{value}</Text> : null}
       </View>
-      {value ? (
-        <Text variant="caption" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {isBusy && <ActivityIndicator aria-hidden color={colors.secondary} />}
       {hasChevron && !isBusy && <Icon icon={ChevronRight} size={18} />}
@@ -69,6 +72,13 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  labels: { flex: 1, paddingVertical: spacing.sm },
-  value: { maxWidth: '50%', paddingVertical: spacing.sm },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

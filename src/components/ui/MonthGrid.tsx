@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import DatePicker, { type CalendarComponents } from 'react-native-ui-datepicker';
 
 import type { Tone } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 import { useNow } from '@/hooks/useNow';
 import { formatWeekdayInitial, parseLocalDate, toLocalDate } from '@/utils/dates';
 import { getFirstDayOfWeek } from '@/utils/locale';
@@ -52,7 +53,7 @@ export function MonthGrid({
 
   const components: CalendarComponents = {
     Weekday: (weekday) => (
-      <Text variant="overline" maxFontSizeMultiplier={1.3}>
+      <Text variant="overline" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
         {formatWeekdayInitial(weekday.index)}
       </Text>
     ),

@@ -92,5 +92,11 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  trigger: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trigger: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
 });

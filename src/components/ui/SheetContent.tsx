@@ -67,7 +67,7 @@ export function SheetContent({
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" numberOfLines={3}>
+                  <Text variant="caption" numberOfLines={4}>
                     {subtitle}
                   </Text>
                 ) : null}

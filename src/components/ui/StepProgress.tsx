@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones, type Tone } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 
 import { Column } from './Column';
 import { Row } from './Row';
@@ -37,7 +38,11 @@ export function StepProgress({
           <View
             style={[styles.bar, index < completedCount && { backgroundColor: tones[tone].color }]}
           />
-          {labels.length > 0 && <Text variant="caption">{labels[index]}</Text>}
+          {labels.length > 0 && (
+            <Text variant="caption" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+              {labels[index]}
+            </Text>
+          )}
         </Column>
       ))}
     </Row>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -11,7 +12,10 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Headlines are already large, so they scale less than body text and keep words unbroken. */
-const HEADLINE_MIN_FONT_SIZE = 30;
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= typography.title.fontSize) return 1.3;
+  return fontSize >= typography.heading.fontSize ? 1.5 : MAX_FONT_SCALE;
+}
 
 export function Text({
   variant = 'body',
@@ -24,7 +28,7 @@ export function Text({
   const variantStyle = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= HEADLINE_MIN_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[
         styles.text,
         variantStyle,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, spacing, typography } from '@/constants/theme';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 
 import { IsInSheetContext } from './contexts';
 import { Field, type FieldProps } from './Field';
@@ -66,7 +67,7 @@ export function TextField({
           accessibilityLabel={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           {...(isPassword && {

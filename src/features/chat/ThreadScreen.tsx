@@ -1,11 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailScreen, QueryScreen } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
@@ -24,6 +25,8 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
   const threadQuery = useThread(threadId);
   const messagesQuery = useMessages(threadId);
   const listRef = useRef<FlatList<TimelineItem>>(null);
+  const isShortWindow = useIsShortWindow();
+  const isJobHidden = useKeyboardState(({ isVisible }) => isVisible) && isShortWindow;
 
   return (
     <QueryScreen
@@ -36,7 +39,7 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactElement {
           isScrollable={false}
           headerContent={<ThreadPeer thread={thread} />}
           headerRight={!thread.peer.deleted && <ThreadMenu thread={thread} />}
-          subheader={<PinnedJob thread={thread} />}
+          subheader={!isJobHidden && <PinnedJob thread={thread} />}
           offlineMessage={t('chat.offlineMessage')}
         >
           {/* The open keyboard covers the bottom inset that the footer reserves. */}

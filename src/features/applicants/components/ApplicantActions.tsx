@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Row, Text } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Job } from '@/types/api';
 
 import type { Applicant } from '../applicantList';
 import { DeclineButton } from './DeclineButton';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useOpenThread } from '../hooks/useOpenThread';
 
 export interface ApplicantProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { UserRow } from '@/components/UserRow';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import type { Applicant } from '../applicantList';
 import { ApplicantBadge } from './ApplicantBadge';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 interface ApplicantRowProps {
   applicant: Applicant;

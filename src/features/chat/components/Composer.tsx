@@ -9,6 +9,7 @@ import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
 import { PhotoSourceSheet } from '@/features/photos/components/PhotoSourceSheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { MAX_FONT_SCALE } from '@/hooks/useFontScale';
 import { useDependencies } from '@/lib/dependencies';
 import { EMPTY_DRAFT, updateDraft, useDraftStore } from '@/stores/draftStore';
 import { enqueueMessage } from '@/stores/outboxStore';
@@ -59,7 +60,7 @@ export function Composer({ threadId, onSend }: ComposerProps): ReactElement {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
         />
         <IconButton

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/ui';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { Job } from '@/types/api';
 import { openFeed } from '@/utils/navigation';
 
@@ -17,6 +18,7 @@ interface PerformerFooterProps {
 
 export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { application, allowedActions } = job;
   const messageAction = application && {
     label: t('jobs.message'),
@@ -26,7 +28,12 @@ export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterPro
   if (messageAction && allowedActions.includes('withdraw')) {
     return (
       <Row gap="sm" wrap>
-        <Button variant="secondary" label={t('jobs.withdraw.action')} onPress={onWithdraw} />
+        <Button
+          variant="secondary"
+          label={t('jobs.withdraw.action')}
+          onPress={onWithdraw}
+          flex={isLargeText}
+        />
         <Button icon={MessageCircle} {...messageAction} flex />
       </Row>
     );
@@ -39,7 +46,7 @@ export function PerformerFooter({ job, onApply, onWithdraw }: PerformerFooterPro
 
   return (
     <Row gap="sm" wrap>
-      {messageAction && <Button variant="secondary" {...messageAction} />}
+      {messageAction && <Button variant="secondary" {...messageAction} flex={isLargeText} />}
       <Button {...primaryAction} flex />
     </Row>
   );

@@ -12,6 +12,7 @@ import {
   Notice,
   Sheet,
 } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useServerConfig } from '@/hooks/useServerConfig';
 import type { Job, UserSummary } from '@/types/api';
@@ -59,6 +60,13 @@ export function OfferSheet({
   const feeMinor = parseMoney(feeText, job.currency);
   const fee = feeMinor ? formatMoney(feeMinor, job.currency) : null;
   const expiresAtStart = now.getTime() + expiresInMinutes * MINUTE_MS > Date.parse(job.startsAt);
+  // In a short window, a pinned warning would leave no room for the fee above the keyboard.
+  const isShortWindow = useIsShortWindow();
+  const lateWarning = !isPaymentUnavailable && job.cancellationSettlement === 'release' && (
+    <Notice>
+      {t('offers.sheet.lateWarning', { name: hasQueue ? t('offers.sheet.anyRecipient') : name })}
+    </Notice>
+  );
 
   return (
     <Sheet
@@ -70,13 +78,7 @@ export function OfferSheet({
       footer={
         <>
           {isPaymentUnavailable && <Notice>{t('offers.sheet.noProvider', { name })}</Notice>}
-          {!isPaymentUnavailable && job.cancellationSettlement === 'release' && (
-            <Notice>
-              {t('offers.sheet.lateWarning', {
-                name: hasQueue ? t('offers.sheet.anyRecipient') : name,
-              })}
-            </Notice>
-          )}
+          {!isShortWindow && lateWarning}
           <FieldError message={errorMessage} />
           <Button
             label={fee ? t('offers.sheet.submit', { fee }) : t('offers.sheet.submitWithoutFee')}
@@ -94,6 +96,7 @@ export function OfferSheet({
         currency={job.currency}
         returnKeyType="done"
       />
+      {isShortWindow && lateWarning}
       <FormChipSelect
         control={control}
         name="expiresInMinutes"

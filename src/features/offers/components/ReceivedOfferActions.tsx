@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, Notice, Row, showToast } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import type { Offer } from '@/types/api';
 import { openFeed } from '@/utils/navigation';
 import { getFirstName } from '@/utils/text';
@@ -23,6 +24,7 @@ export function ReceivedOfferActions({
   onAccept,
 }: ReceivedOfferActionsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const declineSheet = useDisclosure();
   const decline = useOfferAction('decline', {
     onSuccess: () => showToast({ message: t('offers.performer.declined') }),
@@ -50,6 +52,7 @@ export function ReceivedOfferActions({
           <Button
             label={t('offers.performer.decline')}
             variant="secondary"
+            flex={isLargeText}
             disabled={isAccepting}
             onPress={declineSheet.open}
           />

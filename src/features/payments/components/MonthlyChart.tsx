@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Pressable, Row, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
+import { MAX_ROW_FONT_SCALE } from '@/hooks/useFontScale';
 import type { CurrencyTotals, MonthlyTotal } from '@/types/api';
 import { formatMonth } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -42,6 +43,7 @@ export function MonthlyChart({
               <View style={[styles.bar, isSelected && styles.selectedBar, { height }]} />
               <Text
                 variant="overline"
+                maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
                 color={isSelected ? 'text' : 'muted'}
                 align="center"
                 numberOfLines={1}

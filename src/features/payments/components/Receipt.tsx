@@ -15,6 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useDependencies } from '@/lib/dependencies';
 import type { Payment } from '@/types/api';
 import { formatMoney } from '@/utils/money';
@@ -26,6 +27,7 @@ import { ReceiptAction } from './ReceiptAction';
 
 export function Receipt({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { shareText } = useDependencies();
   const badge = getPaymentBadge(payment);
 
@@ -54,9 +56,18 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
       </Column>
       <RowGroup>
         {listReceiptDetails(payment).map(({ label, value }) => (
-          <Row key={label} accessible align="flex-start" gap="xl" style={styles.detail}>
-            <Text color="secondary">{label}</Text>
-            <Text selectable align="right" flex>
+          <Row
+            key={label}
+            accessible
+            align="flex-start"
+            gap="xl"
+            wrap={isLargeText}
+            style={styles.detail}
+          >
+            <Text color="secondary" style={isLargeText && styles.stackedLabel}>
+              {label}
+            </Text>
+            <Text selectable align={isLargeText ? 'left' : 'right'} flex>
               {value}
             </Text>
           </Row>
@@ -73,5 +84,6 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.lg },
-  detail: { paddingVertical: spacing.sm },
+  detail: { rowGap: spacing.none, paddingVertical: spacing.sm },
+  stackedLabel: { width: '100%' },
 });

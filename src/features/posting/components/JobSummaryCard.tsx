@@ -13,7 +13,9 @@ export function JobSummaryCard({ job, detail }: { job: Job; detail?: string }): 
       <Row>
         <ActKindTile actKind={job.actKind} />
         <Column gap="none" flex>
-          <Text variant="heading">{job.title}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {job.title}
+          </Text>
           <Text variant="caption">
             {joinDetails([name, town, formatMoney(job.feeMinor, job.currency)])}
           </Text>

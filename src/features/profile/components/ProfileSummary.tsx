@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Column, IconButton, Pressable, Row, Text } from '@/components/ui';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { User } from '@/types/api';
 import { formatActs } from '@/utils/acts';
 import { joinDetails } from '@/utils/text';
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Row>
@@ -19,7 +21,7 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
           onPress={() => router.navigate(`/users/${user.id}`)}
         >
           <Row>
-            <Avatar user={user} size={72} />
+            <Avatar user={user} size={isCompact ? 52 : 72} />
             <Column gap="none" flex>
               <Row gap="sm" wrap style={{ rowGap: 0 }}>
                 <Text variant="heading" numberOfLines={2}>

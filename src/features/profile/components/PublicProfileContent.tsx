@@ -30,7 +30,7 @@ export function PublicProfileContent({ profile }: { profile: Profile }): ReactEl
     <>
       <Column align="center" gap="sm">
         <Avatar user={user} size={96} />
-        <Column gap="none">
+        <Column gap="none" style={{ alignSelf: 'stretch' }}>
           <Text variant="title" role="heading" align="center">
             {user.displayName}
           </Text>

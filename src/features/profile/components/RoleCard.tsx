@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Pressable, Row, Text } from '@/components/ui';
 import { colors, gradients, radii, spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Role } from '@/types/api';
 
 interface RoleCardProps {
@@ -19,8 +20,11 @@ interface RoleCardProps {
 
 const roleIcons = { performer: MicVocal, booker: ClipboardList };
 
+const MIN_WIDTH = 128;
+
 export function RoleCard({ userRole, isSelected, onPress }: RoleCardProps): ReactElement {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const title = t(`profile.roleCards.${userRole}.title`);
   const description = t(`profile.roleCards.${userRole}.description`);
 
@@ -31,7 +35,7 @@ export function RoleCard({ userRole, isSelected, onPress }: RoleCardProps): Reac
       accessibilityLabel={title}
       accessibilityHint={description}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }, isSelected && styles.selected]}
     >
       <LinearGradient
         colors={gradients[userRole]}
@@ -55,7 +59,7 @@ export function RoleCard({ userRole, isSelected, onPress }: RoleCardProps): Reac
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexGrow: 1,
     gap: spacing.xl,
     padding: spacing.lg,
     borderRadius: radii.card,

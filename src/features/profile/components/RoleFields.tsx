@@ -21,7 +21,7 @@ export function RoleFields(): ReactElement {
   return (
     <>
       <Field error={fieldState.error?.message}>
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" wrap>
           {roleValues.map((role) => (
             <RoleCard
               key={role}
