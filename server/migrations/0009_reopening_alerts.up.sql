@@ -12,5 +12,8 @@ CREATE OR REPLACE VIEW job_alert_recipients AS
             SELECT FROM applications
             WHERE applications.job_id = candidates.job_id AND applications.performer_id = candidates.performer_id
                 AND applications.initiated_by = 'performer'
-                AND (jobs.reopen_count = 0 OR applications.decline_reason = 'job_filled')
+                AND (applications.decline_reason = 'job_filled' OR NOT EXISTS (
+                    SELECT FROM bookings
+                    WHERE bookings.job_id = jobs.id AND bookings.cancelled_at >= applications.created_at
+                ))
         );
