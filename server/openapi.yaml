@@ -2953,7 +2953,7 @@ components:
           description: Active applications. Zero for a performer.
         performerName:
           type: string
-          description: For a booker, the name of the performer who has the pending offer or the booking.
+          description: For a booker, the name of the performer who has the pending offer or the booking, unless deleted.
 
     ScheduleItemPage:
       type: object

@@ -1,6 +1,9 @@
 -- name: GetJob :one
 SELECT * FROM jobs WHERE id = @id;
 
+-- name: GetBookerJob :one
+SELECT * FROM jobs WHERE id = @id AND booker_id = @booker_id;
+
 -- name: LockJob :one
 SELECT * FROM jobs WHERE id = @id FOR NO KEY UPDATE;
 
@@ -63,7 +66,7 @@ LEFT JOIN bookings ON bookings.id = (
 )
 LEFT JOIN payments ON payments.id = bookings.payment_id
 LEFT JOIN users AS performers ON jobs.booker_id = @viewer_id
-    AND performers.id = coalesce(offers.performer_id, bookings.performer_id)
+    AND performers.id = coalesce(offers.performer_id, bookings.performer_id) AND performers.deleted_at IS NULL
 WHERE jobs.id = ANY(@job_ids::uuid[]);
 
 -- name: GetJobViewerContext :one

@@ -74,3 +74,32 @@ func TestSuspensionEndsStandby(t *testing.T) {
 
 	require.Empty(t, booker.ListCandidates(job.ID))
 }
+
+func TestBlockKeepsNotificationsOfBookedPerformer(t *testing.T) {
+	booking := servertest.New(t).CreateBooking(servertest.JobOptions{})
+
+	booking.Booker.BlockUser(booking.PerformerID)
+
+	require.Contains(t, booking.Performer.ListNotificationTypes(), api.NotificationTypeOfferReceived)
+}
+
+func TestBlockKeepsVenueInThreadOfBookedPerformer(t *testing.T) {
+	booking := servertest.New(t).CreateBooking(servertest.JobOptions{})
+
+	booking.Booker.BlockUser(booking.PerformerID)
+
+	require.Equal(
+		t,
+		booking.Job.VenueSnapshot.Name,
+		booking.Performer.GetThread(booking.ThreadID).Job.VenueSnapshot.Name,
+	)
+}
+
+func TestBlockHidesJobTitleInThreadOfApplicant(t *testing.T) {
+	application := servertest.New(t).CreateApplication(servertest.JobOptions{})
+	application.Booker.EditJob(application.JobID, func(r *api.JobRequest) { r.Title = new("Drums at Oak Barn") })
+
+	application.Booker.BlockUser(application.PerformerID)
+
+	require.Equal(t, "Musician", application.Performer.GetThread(application.ThreadID).Job.Title)
+}

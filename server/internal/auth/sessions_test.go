@@ -1,6 +1,7 @@
 package auth_test
 
 import (
+	"encoding/hex"
 	"testing"
 	"time"
 
@@ -69,5 +70,7 @@ func TestDatabaseHoldsNoSecretInPlainText(t *testing.T) {
 
 	for _, secret := range []string{servertest.Password, user.Token, signupToken, `"` + code + `"`} {
 		require.Empty(t, server.FindTablesContaining(secret))
+		// A bytea column is rendered as hex.
+		require.Empty(t, server.FindTablesContaining(hex.EncodeToString([]byte(secret))))
 	}
 }

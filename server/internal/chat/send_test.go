@@ -119,9 +119,12 @@ func TestSendMessageRejectsIDOfAnotherSender(t *testing.T) {
 func TestSendMessageRejectsNonMember(t *testing.T) {
 	application := startWithApplication(t)
 
-	strangerSocket := application.Booker.Server.SignUp().ConnectSocket()
+	unrelatedUserSocket := application.Booker.Server.SignUp().ConnectSocket()
 
-	strangerSocket.RequireRejection(servertest.NewMessageFrame(application.ThreadID, "Hello"), api.ErrorCodeNotFound)
+	unrelatedUserSocket.RequireRejection(
+		servertest.NewMessageFrame(application.ThreadID, "Hello"),
+		api.ErrorCodeNotFound,
+	)
 }
 
 func TestSendMessageAccepts4000Characters(t *testing.T) {

@@ -72,9 +72,9 @@ func (s *Service) OpenThread(ctx context.Context, userID uuid.UUID, request api.
 }
 
 func createCandidateThread(ctx context.Context, tx *postgres.Tx, bookerID uuid.UUID, request api.ThreadRequest) error {
-	job, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, request.JobID)
+	job, err := tx.GetBookerJob(ctx, db.GetBookerJobParams{ID: request.JobID, BookerID: bookerID})
 	if err != nil {
-		return err
+		return postgres.MapNotFound(err)
 	}
 	if !jobmodel.IsListed(job, tx.Now) {
 		return jobmodel.ErrJobClosed

@@ -56,12 +56,12 @@ func TestGetThreadShowsBookingOnlyToItsPerformer(t *testing.T) {
 func TestThreadIsNotFoundForNonMember(t *testing.T) {
 	application := startWithApplication(t)
 
-	stranger := application.Booker.Server.SignUp()
+	unrelatedUser := application.Booker.Server.SignUp()
 
-	stranger.TryGetThread(application.ThreadID).RequireNotFound()
-	stranger.TryOpenThread(application.JobID, application.PerformerID).RequireNotFound()
-	stranger.TryListMessages(application.ThreadID, api.ListMessagesParams{}).RequireNotFound()
-	stranger.TryMarkThreadRead(application.ThreadID, 1).RequireNotFound()
+	unrelatedUser.TryGetThread(application.ThreadID).RequireNotFound()
+	unrelatedUser.TryOpenThread(application.JobID, application.PerformerID).RequireNotFound()
+	unrelatedUser.TryListMessages(application.ThreadID, api.ListMessagesParams{}).RequireNotFound()
+	unrelatedUser.TryMarkThreadRead(application.ThreadID, 1).RequireNotFound()
 }
 
 func TestListThreadsPagesByLatestActivityAcrossBothRoles(t *testing.T) {

@@ -12,7 +12,6 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
-	"understudy/server/internal/matching"
 	"understudy/server/internal/postgres"
 	"understudy/server/internal/profiles"
 )
@@ -23,9 +22,9 @@ func (s *Service) ListApplications(
 	bookerID, jobID uuid.UUID,
 	params api.ListApplicationsParams,
 ) (api.ApplicationPage, error) {
-	job, err := matching.GetOwnJob(ctx, s.database.Queries, bookerID, jobID)
+	job, err := s.database.GetBookerJob(ctx, db.GetBookerJobParams{ID: jobID, BookerID: bookerID})
 	if err != nil {
-		return api.ApplicationPage{}, err
+		return api.ApplicationPage{}, postgres.MapNotFound(err)
 	}
 	page, err := postgres.ParsePage(params.Cursor, params.Limit, postgres.OldestFirst)
 	if err != nil {

@@ -12,7 +12,6 @@ import (
 	"understudy/server/internal/convert"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobmodel"
-	"understudy/server/internal/matching"
 	"understudy/server/internal/notifications"
 	"understudy/server/internal/payments"
 	"understudy/server/internal/postgres"
@@ -60,8 +59,8 @@ func (s *Service) CancelJob(
 ) (api.Job, error) {
 	expectedSettlement := db.SettlementType(convert.ValueOrZero(request.ExpectedSettlement))
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
-			return err
+		if _, err := tx.GetBookerJob(ctx, db.GetBookerJobParams{ID: jobID, BookerID: bookerID}); err != nil {
+			return postgres.MapNotFound(err)
 		}
 		return runJobCommand(ctx, tx, jobID, func(job db.Job) error {
 			settlement := jobmodel.GetCancellationSettlement(job.StartsAt, tx.Now)

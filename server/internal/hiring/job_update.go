@@ -8,7 +8,6 @@ import (
 	"understudy/server/internal/api"
 	"understudy/server/internal/db"
 	"understudy/server/internal/jobs"
-	"understudy/server/internal/matching"
 	"understudy/server/internal/postgres"
 )
 
@@ -16,8 +15,8 @@ import (
 // job's terms.
 func (s *Service) UpdateJob(ctx context.Context, bookerID, jobID uuid.UUID, request api.JobRequest) (api.Job, error) {
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
-			return err
+		if _, err := tx.GetBookerJob(ctx, db.GetBookerJobParams{ID: jobID, BookerID: bookerID}); err != nil {
+			return postgres.MapNotFound(err)
 		}
 		booker, err := lockParties(ctx, tx, bookerID)
 		if err != nil {

@@ -31,8 +31,8 @@ func (s *Service) CreateOffer(
 ) (api.Offer, error) {
 	recipientIDs := append([]uuid.UUID{request.PerformerID}, convert.ValueOrZero(request.QueuedPerformerIds)...)
 	err := s.database.RunTx(ctx, func(tx *postgres.Tx) error {
-		if _, err := matching.GetOwnJob(ctx, tx.Queries, bookerID, jobID); err != nil {
-			return err
+		if _, err := tx.GetBookerJob(ctx, db.GetBookerJobParams{ID: jobID, BookerID: bookerID}); err != nil {
+			return postgres.MapNotFound(err)
 		}
 		if _, err := lockParties(ctx, tx, bookerID, recipientIDs...); err != nil {
 			return err

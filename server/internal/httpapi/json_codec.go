@@ -18,7 +18,7 @@ func (jsonCodec) Marshal(value any) ([]byte, error) {
 	return json.Marshal(value)
 }
 
-// MarshalWrite saves a copy of each response. With UnmarshalRead it implements runtime.StreamingJSONCodec.
+// MarshalWrite avoids copying each response. With UnmarshalRead it implements runtime.StreamingJSONCodec.
 func (jsonCodec) MarshalWrite(w io.Writer, value any) error {
 	return json.NewEncoder(w).Encode(value)
 }

@@ -22,7 +22,7 @@ type Candidate = db.ListJobCandidatesRow
 // The zero value precedes every candidate.
 type candidateKey struct {
 	SourceRank  int32     `json:"sourceRank"`
-	RatingScore   int32     `json:"ratingScore"`
+	RatingScore int32     `json:"ratingScore"`
 	PerformerID uuid.UUID `json:"performerId"`
 }
 
@@ -37,17 +37,21 @@ func (s *Service) ListCandidates(
 	if err != nil {
 		return api.CandidatePage{}, err
 	}
-	job, err := GetOwnJob(ctx, s.database.Queries, bookerID, jobID)
+	job, err := s.database.GetBookerJob(ctx, db.GetBookerJobParams{ID: jobID, BookerID: bookerID})
 	if err != nil {
-		return api.CandidatePage{}, err
+		return api.CandidatePage{}, postgres.MapNotFound(err)
 	}
 	if !jobmodel.IsListed(job, now) {
 		return api.CandidatePage{Items: []api.Candidate{}}, nil
 	}
 
 	candidates, err := s.database.ListJobCandidates(ctx, db.ListJobCandidatesParams{
-		JobIDs: []uuid.UUID{jobID}, Now: now, RowLimit: page.RowLimit(),
-		AfterSourceRank: page.After.SourceRank, AfterRatingScore: page.After.RatingScore, AfterID: page.After.PerformerID,
+		JobIDs:           []uuid.UUID{jobID},
+		Now:              now,
+		RowLimit:         page.RowLimit(),
+		AfterSourceRank:  page.After.SourceRank,
+		AfterRatingScore: page.After.RatingScore,
+		AfterID:          page.After.PerformerID,
 	})
 	if err != nil {
 		return api.CandidatePage{}, fmt.Errorf("list candidates of job %s: %w", jobID, err)
@@ -98,7 +102,7 @@ func LoadCandidates(
 func getKey(candidate Candidate) candidateKey {
 	return candidateKey{
 		SourceRank:  candidate.SourceRank,
-		RatingScore:   candidate.RatingScore,
+		RatingScore: candidate.RatingScore,
 		PerformerID: candidate.PerformerID,
 	}
 }

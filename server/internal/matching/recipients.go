@@ -52,15 +52,3 @@ func CheckOfferRecipient(ctx context.Context, tx *postgres.Tx, job db.Job, perfo
 	}
 	return nil
 }
-
-// GetOwnJob returns a job to its booker, and 404 to anyone else.
-func GetOwnJob(ctx context.Context, queries *db.Queries, bookerID, jobID uuid.UUID) (db.Job, error) {
-	job, err := queries.GetJob(ctx, jobID)
-	if err != nil {
-		return db.Job{}, postgres.MapNotFound(err)
-	}
-	if job.BookerID != bookerID {
-		return db.Job{}, apperror.ErrNotFound
-	}
-	return job, nil
-}

@@ -160,6 +160,7 @@ func TestDowngradeEndsStandby(t *testing.T) {
 	user.StartStandby()
 
 	user.DowngradePlan()
+	user.UpgradePlan()
 
 	require.False(t, user.GetMe().OnStandby)
 }

@@ -193,3 +193,11 @@ func TestApplicantScheduleOmitsRecipientOfOffer(t *testing.T) {
 
 	require.Nil(t, applicant.ListSchedule()[0].PerformerName)
 }
+
+func TestBookerScheduleOmitsNameOfDeletedPerformer(t *testing.T) {
+	booking := servertest.New(t).CreateCompletedBooking(servertest.JobOptions{})
+
+	booking.Performer.DeleteAccount()
+
+	require.Nil(t, booking.Booker.ListSchedule()[0].PerformerName)
+}

@@ -92,13 +92,13 @@ func TestDeleteVenueRemovesIt(t *testing.T) {
 	require.Empty(t, owner.ListVenues())
 }
 
-func TestVenueIsInvisibleToStranger(t *testing.T) {
+func TestVenueIsInvisibleToUnrelatedUser(t *testing.T) {
 	server, request := servertest.New(t), servertest.NewVenueRequest()
 	server.SignUp().PostVenue(request)
-	stranger := server.SignUp()
+	unrelatedUser := server.SignUp()
 
-	require.Empty(t, stranger.ListVenues())
-	stranger.TryGetVenue(request.ID).RequireNotFound()
-	stranger.TryUpdateVenue(request).RequireNotFound()
-	stranger.TryDeleteVenue(request.ID).RequireNotFound()
+	require.Empty(t, unrelatedUser.ListVenues())
+	unrelatedUser.TryGetVenue(request.ID).RequireNotFound()
+	unrelatedUser.TryUpdateVenue(request).RequireNotFound()
+	unrelatedUser.TryDeleteVenue(request.ID).RequireNotFound()
 }
