@@ -143,6 +143,21 @@ test('charges nothing when the time to reply was edited after a lost response', 
   expect((await getSentOffer(booker, job)).allowedActions).toContain('pay');
 });
 
+test('holds a fee that was edited after a refusal while offline', async () => {
+  const { booker, job } = await createJobWithApplicant();
+  await openOfferSheet(booker, job);
+  setNetworkCondition('offline');
+  submitOffer();
+  await screen.findByText(/Try again when you have signal/);
+  await reconnect();
+
+  await fillField('Fee', '240');
+  submitOffer();
+
+  await screen.findByText('Fee held');
+  expect(await listHeldAmounts(booker)).toEqual([24000]);
+});
+
 test('keeps the typed fee and charges nothing when the job version is stale', async () => {
   const { booker, job } = await createJobWithApplicant();
   await openOfferSheet(booker, job);

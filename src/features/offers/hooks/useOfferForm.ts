@@ -44,8 +44,14 @@ export function useOfferForm(
   const unconfirmedTermsRef = useRef<OfferTerms[]>([]);
   const payment = usePayOffer(onCreated);
   const creation = useApiMutation({
-    mutationFn: (terms: OfferTerms) =>
-      createOffer(job.id, { id, performerId, jobVersion: job.version, ...terms }),
+    mutationFn: async (terms: OfferTerms) => {
+      try {
+        return await createOffer(job.id, { id, performerId, jobVersion: job.version, ...terms });
+      } catch (error) {
+        if (isRetryableError(error)) unconfirmedTermsRef.current.push(terms);
+        throw error;
+      }
+    },
     onSuccess: (offer, terms) => {
       // After a lost response, `id` returns an earlier request's offer. If the terms were edited in
       // between, the booker confirms the stored ones on the Offer screen before the fee is charged.
@@ -55,8 +61,7 @@ export function useOfferForm(
       if (isEdited) onCreated(offer.id);
       else payment.mutate(offer.id);
     },
-    onError: (error, terms) => {
-      if (isRetryableError(error)) unconfirmedTermsRef.current.push(terms);
+    onError: (error) => {
       const isFeeInvalid = applyFieldErrors(form, error) && form.getFieldState('feeMinor').invalid;
       if (!isFeeInvalid) form.setError('root', { message: getErrorMessage(error) });
       return true;
