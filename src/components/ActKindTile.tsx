@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui';
-import { actKindVisuals } from '@/constants/actKinds';
-import type { ActKind } from '@/types/api';
+import { actKindVisuals, getActIcon } from '@/constants/actKinds';
+import type { ActKind, Skill } from '@/types/api';
 
-export function ActKindTile({ actKind }: { actKind: ActKind }): ReactElement {
-  return <IconTile {...actKindVisuals[actKind]} />;
+export function ActKindTile({ actKind, skill }: { actKind: ActKind; skill?: Skill }): ReactElement {
+  return <IconTile icon={getActIcon(actKind, skill)} tone={actKindVisuals[actKind].tone} />;
 }

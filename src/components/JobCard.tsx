@@ -55,7 +55,7 @@ export function JobCard({
       onPress={onPress}
     >
       <Row>
-        <ActKindTile actKind={job.actKind} />
+        <ActKindTile actKind={job.actKind} skill={job.skill} />
         <Column gap="none" flex>
           <Text variant="heading" numberOfLines={2}>
             {job.title}

@@ -53,7 +53,7 @@ export function ApplicantActions({ job, applicant, onOffer }: ApplicantProps): R
         />
       )}
       {isUnavailable && (
-        <Text variant="caption" align="right" flex>
+        <Text variant="caption" align="right" style={{ flexGrow: 1 }}>
           {t('applicants.unavailable')}
         </Text>
       )}

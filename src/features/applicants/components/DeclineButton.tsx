@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTransitionMutation } from '@/hooks/useTransitionMutation';
 import { declineApplication, declineCandidate } from '@/services/applicants';
 import { getFirstName } from '@/utils/text';
@@ -17,6 +18,7 @@ interface DeclineButtonProps {
 export function DeclineButton({ jobId, applicant }: DeclineButtonProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const isLargeText = useIsLargeText();
   const { performer, candidate } = applicant;
   const activeApplication = candidate ? undefined : applicant.application;
   const name = getFirstName(performer.displayName);
@@ -37,6 +39,7 @@ export function DeclineButton({ jobId, applicant }: DeclineButtonProps): ReactEl
         accessibilityLabel={t('applicants.decline.label', { name: performer.displayName })}
         variant="secondary"
         size="small"
+        flex={isLargeText}
         onPress={sheet.open}
       />
       <ConfirmSheet

@@ -25,7 +25,7 @@ export function ApplySheet({
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      leading={<ActKindTile actKind={job.actKind} />}
+      leading={<ActKindTile actKind={job.actKind} skill={job.skill} />}
       title={t('jobs.apply.title')}
       subtitle={joinDetails([formatJobSchedule(job, now), formatMoney(job.feeMinor, job.currency)])}
       footer={<Button label={t('jobs.apply.submit')} isBusy={isSubmitting} onPress={submit} />}

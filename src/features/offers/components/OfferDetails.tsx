@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '@/components/ui';
-import { actKindVisuals } from '@/constants/actKinds';
+import { getActIcon } from '@/constants/actKinds';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useNow } from '@/hooks/useNow';
 import type { Offer } from '@/types/api';
@@ -27,7 +27,7 @@ export function OfferDetails({ offer, distanceKm }: OfferDetailsProps): ReactEle
   return (
     <RowGroup>
       <ListRow
-        icon={actKindVisuals[job.actKind].icon}
+        icon={getActIcon(job.actKind, job.skill)}
         label={job.title}
         onPress={() => router.navigate(`/jobs/${job.id}`)}
       />

@@ -11,7 +11,7 @@ export function JobSummaryCard({ job, detail }: { job: Job; detail?: string }): 
   return (
     <Card>
       <Row>
-        <ActKindTile actKind={job.actKind} />
+        <ActKindTile actKind={job.actKind} skill={job.skill} />
         <Column gap="none" flex>
           <Text variant="heading" numberOfLines={2}>
             {job.title}
