@@ -25,7 +25,7 @@ interface ListRowProps {
 }
 
 /** A value that would leave the label less than this moves below it. */
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 112;
 
 export function ListRow({
   label,

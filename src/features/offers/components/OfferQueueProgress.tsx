@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, ListRow, Overline, Row, RowGroup, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { OfferQueueEntry, OfferQueueStatus } from '@/types/api';
 import { getFirstName } from '@/utils/text';
 
@@ -19,6 +20,7 @@ const statusTones: Partial<Record<OfferQueueStatus, Tone>> = {
 
 export function OfferQueueProgress({ queue, isRunning }: OfferQueueProgressProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
 
   function getStatusLabel({ status, offerId }: OfferQueueEntry): string {
     return status === 'cancelled' && !offerId
@@ -40,7 +42,7 @@ export function OfferQueueProgress({ queue, isRunning }: OfferQueueProgressProps
                 <Text variant="time" color="muted">
                   {index + 1}
                 </Text>
-                <Avatar user={entry.performer} size={32} />
+                {!isCompact && <Avatar user={entry.performer} size={32} />}
               </Row>
             }
             trailing={<Badge label={getStatusLabel(entry)} tone={statusTones[entry.status]} />}
