@@ -2122,7 +2122,7 @@ components:
             corrected.
 
     DataExport:
-      description: Everything stored about the caller, keyed by kind of record.
+      description: The caller's records, keyed by kind. Omits secrets, and who blocked, reported, saved or queued the caller.
       type: object
       additionalProperties: true
 
@@ -3202,7 +3202,7 @@ components:
         unreadCount: { type: integer, format: int32 }
         readOnly:
           type: boolean
-          description: True after a block or the peer's deletion.
+          description: True after a block, or while the peer is suspended or deleted.
 
     ThreadPage:
       type: object

@@ -16,6 +16,8 @@ interface ListRowProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   description?: string;
+  /** Limits the label and the description each. */
+  numberOfLines?: number;
   value?: string | null;
   trailing?: ReactNode;
   onPress?: () => unknown;
@@ -32,6 +34,7 @@ export function ListRow({
   icon,
   leading,
   description,
+  numberOfLines,
   value,
   trailing,
   onPress,
@@ -46,8 +49,14 @@ export function ListRow({
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'secondary'} />}
       <View style={styles.texts}>
         <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-          {description ? <Text variant="caption">{description}</Text> : null}
+          <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+            {label}
+          </Text>
+          {description ? (
+            <Text variant="caption" numberOfLines={numberOfLines}>
+              {description}
+            </Text>
+          ) : null}
         </View>
         {value ? <Text variant="caption">{value}</Text> : null}
       </View>

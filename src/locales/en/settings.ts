@@ -35,7 +35,7 @@ export const settings = {
     privacyNote: 'Your email, date of birth and exact location are never shown to anyone.',
     data: 'Your data',
     download: 'Download my data',
-    downloadHint: 'Everything we store about you, in one file',
+    downloadHint: 'Your profile, jobs, messages and payments, in one file',
   },
   signOut: {
     action: 'Sign out',

@@ -56,6 +56,7 @@ export function DashboardJobs({
             icon={Repeat}
             label={job.title}
             description={job.venueSnapshot.name}
+            numberOfLines={2}
             value={formatMoney(job.feeMinor, job.currency)}
             onPress={() =>
               router.navigate({ pathname: '/jobs/new', params: { duplicateJobId: job.id } })

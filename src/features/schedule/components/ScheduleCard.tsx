@@ -23,8 +23,9 @@ export function ScheduleCard({ item, showDate }: ScheduleCardProps): ReactElemen
 
   function getDetail(): string | null {
     if (status === 'open') return t('schedule.applicantCount', { count: item.applicantCount });
-    if (item.performerName)
+    if (item.performerName) {
       return t('schedule.performer', { name: getFirstName(item.performerName) });
+    }
     if (item.role === 'booker') return hasBothRoles ? t('schedule.ownJob') : null;
     if (status === 'booked' && job.arrivalTime) {
       return t('schedule.arrival', { time: formatTime(job.arrivalTime) });
