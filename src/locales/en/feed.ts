@@ -10,7 +10,7 @@ export const feed = {
   emptyMessage: 'No open jobs nearby — widen your radius or go on standby.',
   widenRadius: 'Widen radius',
   clearFilters: 'Clear filters',
-  endOfList: "That's everything within {{distance}}.",
+  endOfList: 'No more jobs to show within {{distance}}.',
   filters: {
     title: 'Filters',
     activeLabel: 'Filters, {{count}} on',
