@@ -51,6 +51,14 @@ test('choosing a venue keeps a typed kit list', async () => {
   expect(screen.getByLabelText('What to bring')).toHaveDisplayValue('Brushes');
 });
 
+test('choosing the first venue keeps typed access notes', async () => {
+  await fillField('Access notes', 'Ask for Sam');
+
+  await selectOption('Harbour Hall');
+
+  expect(screen.getByLabelText('Access notes')).toHaveDisplayValue('Ask for Sam');
+});
+
 test('Save venue is off at the limit of the free plan', async () => {
   await selectOption('New venue');
 

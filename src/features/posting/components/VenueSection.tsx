@@ -29,8 +29,11 @@ export function VenueSection(): ReactElement {
   function selectVenue(venue: Venue | null): void {
     const options = { shouldDirty: true };
     const bring = getValues('bring');
+    const nextVenue = venue ? toVenueValues(venue) : EMPTY_VENUE;
+    // Access notes are kept only if they were typed before any venue was named.
+    const typedNotes = getValues('venue.name') ? '' : getValues('venue.accessNotes');
     setValue('venueId', venue?.id ?? null, options);
-    setValue('venue', venue ? toVenueValues(venue) : EMPTY_VENUE, options);
+    setValue('venue', { ...nextVenue, accessNotes: typedNotes || nextVenue.accessNotes }, options);
     setValue('saveVenue', null, options);
     // A list that the user typed is kept; one that the previous venue filled in is replaced.
     if (!bring || bring === savedVenue?.defaultBring) {
