@@ -3161,6 +3161,7 @@ components:
           allOf: [{ $ref: '#/components/schemas/ThreadEventType' }]
           description: Present when the message records a transition.
         feeMinor: { type: integer, format: int64 }
+        currency: { type: string, description: Of `feeMinor`. }
         sentAt: { type: string, format: date-time }
 
     MessagePage:

@@ -85,10 +85,11 @@ WITH advanced AS (
     )
     RETURNING *
 ), inserted AS (
-    INSERT INTO messages (id, thread_id, sequence, sender_id, text, photo_id, event_type, fee_minor, sent_at)
+    INSERT INTO messages (id, thread_id, sequence, sender_id, text, photo_id, event_type, fee_minor, currency, sent_at)
     SELECT coalesce(sqlc.narg(id)::uuid, gen_random_uuid()), advanced.id, advanced.last_sequence,
         @sender_id::uuid, @text::text,
-        sqlc.narg(photo_id)::uuid, sqlc.narg(event_type)::text, sqlc.narg(fee_minor)::bigint, advanced.updated_at
+        sqlc.narg(photo_id)::uuid, sqlc.narg(event_type)::text, sqlc.narg(fee_minor)::bigint,
+        sqlc.narg(currency)::text, advanced.updated_at
     FROM advanced
     RETURNING messages.id, messages.thread_id
 )

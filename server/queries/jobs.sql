@@ -46,7 +46,9 @@ SELECT * FROM applications WHERE job_id = @job_id AND performer_id = @viewer_id;
 -- Returns each job with the viewer's pending offer and booking. A booking that its performer
 -- cancelled is history for the booker, and for that performer once they apply again.
 SELECT sqlc.embed(jobs), offers.id AS offer_id, bookings.id AS booking_id, payments.status AS payment_status,
-    coalesce(offers.fee_minor, bookings.fee_minor, jobs.fee_minor)::bigint AS agreed_fee_minor,
+    -- A reopened job may have changed its currency since the booking was cancelled.
+    coalesce(offers.fee_minor, CASE WHEN bookings.currency = jobs.currency THEN bookings.fee_minor END,
+        jobs.fee_minor)::bigint AS agreed_fee_minor,
     (
         SELECT count(*) FROM applications
         WHERE jobs.booker_id = @viewer_id AND applications.job_id = jobs.id

@@ -31,8 +31,10 @@ ORDER BY payments.status = 'failed', payments.created_at DESC, payments.id DESC
 LIMIT 1;
 
 -- name: CreateOffer :one
-INSERT INTO offers (id, job_id, performer_id, booking_id, fee_minor, expires_in_minutes, expires_at, created_at)
-VALUES (@id, @job_id, @performer_id, @booking_id, @fee_minor, @expires_in_minutes, @expires_at, @created_at)
+INSERT INTO offers (
+    id, job_id, performer_id, booking_id, fee_minor, currency, expires_in_minutes, expires_at, created_at
+)
+VALUES (@id, @job_id, @performer_id, @booking_id, @fee_minor, @currency, @expires_in_minutes, @expires_at, @created_at)
 RETURNING *;
 
 -- name: SetOfferStatus :exec

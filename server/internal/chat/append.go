@@ -18,8 +18,9 @@ type Event struct {
 	Job         db.Job
 	PerformerID uuid.UUID
 	// ActorID is the member who caused the transition, or the booker if a deadline did.
-	ActorID  uuid.UUID
-	Type     api.ThreadEventType
+	ActorID uuid.UUID
+	Type    api.ThreadEventType
+	// FeeMinor is in the currency that Job has now.
 	FeeMinor *int64
 }
 
@@ -35,12 +36,15 @@ func AppendEvent(ctx context.Context, tx *postgres.Tx, event Event) error {
 	if err != nil {
 		return err
 	}
-	return appendMessages(ctx, tx, db.AppendMessagesParams{
+	message := db.AppendMessagesParams{
 		ThreadIDs: []uuid.UUID{threadID},
 		SenderID:  event.ActorID,
 		EventType: new(string(event.Type)),
-		FeeMinor:  event.FeeMinor,
-	})
+	}
+	if event.FeeMinor != nil {
+		message.FeeMinor, message.Currency = event.FeeMinor, &event.Job.Currency
+	}
+	return appendMessages(ctx, tx, message)
 }
 
 // AppendEvents adds an event by job's booker to the existing thread of each of performerIDs. The

@@ -93,6 +93,7 @@ func toMessage(row db.MessageDetail) api.Message {
 		ImageHeight: row.PhotoHeight,
 		EventType:   convert.StringPointer[api.ThreadEventType](row.EventType),
 		FeeMinor:    row.FeeMinor,
+		Currency:    row.Currency,
 		SentAt:      row.SentAt,
 	}
 	if row.PhotoID != nil {

@@ -110,7 +110,7 @@ func createOffer(
 
 // sendOffer inserts a pending offer and tells its recipient. It sets the job and the times of params.
 func sendOffer(ctx context.Context, tx *postgres.Tx, job db.Job, params db.CreateOfferParams) (db.Offer, error) {
-	params.JobID, params.CreatedAt = job.ID, tx.Now
+	params.JobID, params.Currency, params.CreatedAt = job.ID, job.Currency, tx.Now
 	lifetime := min(time.Duration(params.ExpiresInMinutes)*time.Minute, job.StartsAt.Sub(tx.Now))
 	params.ExpiresAt = tx.Now.Add(lifetime)
 	offer, err := tx.CreateOffer(ctx, params)

@@ -25,7 +25,7 @@ func (s *Service) GetOffer(ctx context.Context, userID, offerID uuid.UUID) (api.
 		JobID:          offer.JobID,
 		PerformerID:    offer.PerformerID,
 		FeeMinor:       offer.FeeMinor,
-		Currency:       state.Job.Currency,
+		Currency:       offer.Currency,
 		Status:         api.OfferStatus(offer.Status),
 		ExpiresAt:      offer.ExpiresAt,
 		BookingID:      offer.BookingID,

@@ -214,3 +214,34 @@ func TestEditJobRefusesUnfilledJobAtStartBeforeSweep(t *testing.T) {
 
 	booker.TryEditJob(job.ID, changeNotes).RequireError(http.StatusConflict, api.ErrorCodeJobClosed)
 }
+
+// createOfferBeforeCurrencyChange returns a declined offer in GBP, of a job that is now in EUR.
+func createOfferBeforeCurrencyChange(t *testing.T) servertest.Offer {
+	t.Helper()
+	offer := servertest.New(t).CreateOffer(servertest.JobOptions{})
+	offer.Booker.PayOffer(offer.ID)
+	offer.Performer.DeclineOffer(offer.ID)
+	offer.Booker.EditJob(offer.JobID, func(r *api.JobRequest) { r.Currency = new("EUR") })
+	return offer
+}
+
+func TestCurrencyChangeKeepsCurrencyOfClosedOffer(t *testing.T) {
+	offer := createOfferBeforeCurrencyChange(t)
+
+	require.Equal(t, "GBP", offer.Booker.GetOffer(offer.ID).Currency)
+}
+
+func TestCurrencyChangeKeepsCurrencyOfOfferEvent(t *testing.T) {
+	offer := createOfferBeforeCurrencyChange(t)
+
+	require.Equal(t, new("GBP"), offer.Booker.GetThread(offer.ThreadID).LastMessage.Currency)
+}
+
+func TestCurrencyChangeShowsPostedFeeToPerformerWhoCancelled(t *testing.T) {
+	booking := servertest.New(t).CreateBooking(servertest.JobOptions{})
+	booking.Performer.CancelBooking(booking.ID)
+
+	booking.Booker.EditJob(booking.JobID, func(r *api.JobRequest) { r.Currency, r.FeeMinor = new("JPY"), 45000 })
+
+	require.EqualValues(t, 45000, booking.Performer.ListSchedule()[0].FeeMinor)
+}

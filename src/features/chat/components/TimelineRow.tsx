@@ -14,6 +14,7 @@ interface TimelineRowProps {
   message: TimelineItem['message'];
   separatorLabel?: string;
   peer: UserSummary;
+  /** The job's currency, for a cached event that has none. */
   currency: string;
 }
 
@@ -23,7 +24,7 @@ function TimelineContent({ message, peer, currency }: TimelineRowProps): ReactEl
   return (
     <Column align="center" style={styles.marker}>
       <Badge
-        label={formatThreadEvent(message.eventType, message.feeMinor, currency)}
+        label={formatThreadEvent(message.eventType, message.feeMinor, message.currency ?? currency)}
         {...threadEventVisuals[message.eventType]}
       />
     </Column>

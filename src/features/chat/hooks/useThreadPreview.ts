@@ -42,7 +42,13 @@ export function useThreadPreview({ id, job, peer, lastMessage }: Thread): Thread
   if (draft) return { prefix: t('chat.draft'), prefixColor: 'accent', text: formatContent(draft) };
   if (!lastMessage) return { text: t('chat.emptyTitle') };
   if (lastMessage.eventType) {
-    return { text: formatThreadEvent(lastMessage.eventType, lastMessage.feeMinor, job.currency) };
+    return {
+      text: formatThreadEvent(
+        lastMessage.eventType,
+        lastMessage.feeMinor,
+        lastMessage.currency ?? job.currency,
+      ),
+    };
   }
   const prefix = lastMessage.senderId === peer.id ? undefined : t('chat.you');
   return { prefix, text: formatContent(lastMessage) };
